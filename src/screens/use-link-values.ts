@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+
+import { applyLink } from './apply-link';
+
+/**
+ * Applies the link that opened the app, and each one that arrives later. The router's parameters
+ * would not do: going back to a route brings them again, over what the user has changed since.
+ */
+export function useLinkValues(): void {
+  useEffect(() => {
+    void Linking.getInitialURL().then((url) => applyLink(url ?? ''));
+    const subscription = Linking.addEventListener('url', ({ url }) => void applyLink(url));
+    return () => subscription.remove();
+  }, []);
+}
