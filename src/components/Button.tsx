@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+const FILLS = { primary: 'bg-primary', secondary: 'bg-raised', danger: 'bg-danger' };
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof FILLS;
+  icon?: IconName;
+  disabled?: boolean;
+  /** For placing the button, such as `grow`. */
+  className?: string;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  className = '',
+  ...touchable
+}: ButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${FILLS[variant]} ${className}`}
+      {...touchable}
+    >
+      {icon && <Icon name={icon} size={20} />}
+      <Label variant="strong" className="shrink text-center">
+        {label}
+      </Label>
+    </Touchable>
+  );
+}

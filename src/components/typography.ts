@@ -1,0 +1,27 @@
+import type { TextStyle } from 'react-native';
+
+import { useFontScale } from './use-font-scale';
+
+export const FONT_FILES = {
+  Inter_400Regular: require('@assets/fonts/Inter_400Regular.ttf'),
+  Inter_600SemiBold: require('@assets/fonts/Inter_600SemiBold.ttf'),
+};
+
+const VARIANTS = {
+  title: { fontFamily: 'Inter_600SemiBold', sizePt: 20 },
+  heading: { fontFamily: 'Inter_600SemiBold', sizePt: 16 },
+  body: { fontFamily: 'Inter_400Regular', sizePt: 16 },
+  strong: { fontFamily: 'Inter_600SemiBold', sizePt: 14 },
+  caption: { fontFamily: 'Inter_400Regular', sizePt: 13 },
+} satisfies Record<string, { fontFamily: keyof typeof FONT_FILES; sizePt: number }>;
+
+export type TextVariant = keyof typeof VARIANTS;
+
+const LINE_HEIGHT = 1.35;
+
+/** Already scaled by the system's text size: use it with `allowFontScaling={false}`. */
+export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextStyle {
+  const { fontFamily, sizePt } = VARIANTS[variant];
+  const fontSize = sizePt * Math.min(useFontScale(), maxScale);
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) };
+}
