@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import type { SavedLocation } from '@/services/records';
+import { chooseLocation, deleteLocation, useLocationStore } from '@/stores/location.store';
+import { confirmDelete } from '@/stores/notice.store';
+import { useSettingsStore } from '@/stores/settings.store';
+
+import { formatElevation, formatLatLon } from './format-site';
+
+interface LocationRowProps {
+  location: SavedLocation;
+}
+
+function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowProps): ReactElement {
+  const inUse = useLocationStore((state) => state.active?.id === id);
+  const elevationUnit = useSettingsStore((settings) => settings.elevationUnit);
+
+  async function askToDelete(): Promise<void> {
+    const message = inUse
+      ? 'The sky will have no horizon until you choose another location.'
+      : 'This cannot be undone.';
+    if (await confirmDelete({ title: `Delete ${name}?`, message })) await deleteLocation(id);
+  }
+
+  return (
+    <ListRow
+      testID="saved-location"
+      title={name}
+      detail={`${inUse ? 'In use · ' : ''}${formatLatLon(lat, lon)}, ${formatElevation(elev_m, elevationUnit)}`}
+      icon={inUse ? 'radiobox-marked' : 'radiobox-blank'}
+      selected={inUse}
+      onPress={() => chooseLocation(id)}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          label={`Delete ${name}`}
+          tone="muted"
+          onPress={askToDelete}
+        />
+      }
+    />
+  );
+}
+
+export function SavedLocations(): ReactElement {
+  const locations = useLocationStore((state) => state.locations);
+  const note =
+    locations.length === 0
+      ? 'None yet. Use GPS or enter a location to see your own horizon. It stays on this device.'
+      : undefined;
+  return (
+    <Section title="Saved locations" note={note}>
+      {locations.map((location) => (
+        <LocationRow key={location.id} location={location} />
+      ))}
+    </Section>
+  );
+}

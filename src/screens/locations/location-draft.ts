@@ -1,0 +1,67 @@
+import type { Typed } from '@/astro/typed-number';
+import { parseDecimal, parseLatitude, parseLongitude, parseWhole } from '@/astro/typed-number';
+import type { SavedLocation, Settings } from '@/services/records';
+import { checked, ELEVATION_RANGE_M, locationSchema, numberBetween } from '@/services/records';
+
+import { METERS_PER_UNIT } from './format-site';
+
+export const EMPTY_DRAFT = { lat: '', lon: '', elevation: '', name: '' };
+
+/** The form's fields as typed. */
+export type LocationDraft = typeof EMPTY_DRAFT;
+
+export type DraftErrors = Partial<LocationDraft>;
+
+function readElevationM(text: string, unit: Settings['elevationUnit']): Typed {
+  const meters = METERS_PER_UNIT[unit];
+  const { min, max } = ELEVATION_RANGE_M;
+  const rule = numberBetween(Math.ceil(min / meters), Math.floor(max / meters), ` ${unit}`);
+  // Whole first, since "1,200" is a mountain and not 1.2 m.
+  const whole = parseWhole(text.trim() || '0');
+  const typed = checked('value' in whole ? whole : parseDecimal(text), rule);
+  return 'value' in typed ? { value: typed.value * meters } : typed;
+}
+
+function readName(text: string, saved: readonly SavedLocation[]): Typed<string> {
+  const isTaken = (name: string): boolean =>
+    saved.some((other) => other.name.toLowerCase() === name.toLowerCase());
+  let number = 1;
+  while (isTaken(`Location ${number}`)) number++;
+  const name = text.trim() || `Location ${number}`;
+  if (isTaken(name)) return { cause: 'A saved location already has this name.' };
+  return checked({ value: name }, locationSchema.shape.name);
+}
+
+const causeOf = (typed: Typed<unknown>): string | undefined =>
+  'cause' in typed ? typed.cause : undefined;
+
+/** The location that the form describes, or the cause for each field that is wrong. */
+export function readDraft(
+  draft: LocationDraft,
+  elevationUnit: Settings['elevationUnit'],
+  saved: readonly SavedLocation[],
+): { place: Omit<SavedLocation, 'id'> } | { errors: DraftErrors } {
+  const lat = checked(parseLatitude(draft.lat), locationSchema.shape.lat);
+  const lon = checked(parseLongitude(draft.lon), locationSchema.shape.lon);
+  const elevation = readElevationM(draft.elevation, elevationUnit);
+  const name = readName(draft.name, saved);
+  if ('value' in lat && 'value' in lon && 'value' in elevation && 'value' in name) {
+    return {
+      place: {
+        name: name.value,
+        lat: lat.value,
+        lon: lon.value,
+        elev_m: elevation.value,
+        is_gps: false,
+      },
+    };
+  }
+  return {
+    errors: {
+      lat: causeOf(lat),
+      lon: causeOf(lon),
+      elevation: causeOf(elevation),
+      name: causeOf(name),
+    },
+  };
+}
