@@ -1,0 +1,81 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { parse } from 'csv-parse/sync';
+
+import { bodiesChecker, farBodiesChecker } from './bodies';
+import type { Checker, Measure, Row } from './checker';
+import { farStarsChecker, starsChecker } from './stars';
+
+const CHECKERS: readonly Checker[] = [
+  starsChecker,
+  farStarsChecker,
+  bodiesChecker,
+  farBodiesChecker,
+];
+
+export interface FileReport {
+  name: string;
+  /** False when no checker knows the file's columns. */
+  checked: boolean;
+  rowCount: number;
+  worst: Measure[];
+  failures: string[];
+}
+
+export const formatArcsec = (arcsec: number): string => `${Number(arcsec.toFixed(2))}″`;
+
+export const causeOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+async function checkRows(checker: Checker, rows: Row[], report: FileReport): Promise<void> {
+  const worst = new Map<string, Measure>();
+  for (const [index, row] of rows.entries()) {
+    try {
+      for (const measure of await checker.measure(row)) {
+        const { label, errorArcsec, toleranceArcsec } = measure;
+        if (errorArcsec >= (worst.get(label)?.errorArcsec ?? 0)) worst.set(label, measure);
+        // Written this way round so that NaN fails.
+        if (errorArcsec <= toleranceArcsec) continue;
+        report.failures.push(
+          `row ${index + 1}: ${label} is ${formatArcsec(errorArcsec)} off, past ${formatArcsec(toleranceArcsec)}`,
+        );
+      }
+    } catch (error) {
+      report.failures.push(`row ${index + 1}: ${causeOf(error)}`);
+    }
+  }
+  report.worst = [...worst.values()];
+}
+
+async function checkFile(folder: string, name: string): Promise<FileReport> {
+  const report: FileReport = { name, checked: true, rowCount: 0, worst: [], failures: [] };
+  try {
+    const rows = parse<Row>(await readFile(join(folder, name)), {
+      bom: true,
+      columns: true,
+      skip_empty_lines: true,
+      trim: true,
+    });
+    const first = rows[0];
+    if (!first) throw new Error('the file has no rows');
+    report.rowCount = rows.length;
+    const checker = CHECKERS.find(({ columns }) => columns.every((column) => column in first));
+    if (checker) await checkRows(checker, rows, report);
+    else report.checked = false;
+  } catch (error) {
+    report.failures.push(causeOf(error));
+  }
+  return report;
+}
+
+/** Checks each CSV file in a folder. Its columns, not its name, say what kind it is. */
+export async function checkFolder(folder: string): Promise<FileReport[]> {
+  const names = (await readdir(folder)).filter((name) => /\.csv$/i.test(name)).sort();
+  const reports: FileReport[] = [];
+  for (const name of names) reports.push(await checkFile(folder, name));
+  if (!reports.some(({ checked }) => checked)) {
+    throw new Error(`${folder} has no CSV file of a kind that docs/accuracy.md describes.`);
+  }
+  return reports;
+}

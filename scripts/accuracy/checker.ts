@@ -1,0 +1,16 @@
+/** A CSV record, by column name. */
+export type Row = Record<string, string | undefined>;
+
+/** One comparison with the reference. The report keeps the worst of each label. */
+export interface Measure {
+  label: string;
+  errorArcsec: number;
+  toleranceArcsec: number;
+}
+
+/** Checks one kind of reference file, which it knows by its columns. */
+export interface Checker {
+  columns: readonly string[];
+  /** Throws when the row cannot be checked. */
+  measure(row: Row): Measure[] | Promise<Measure[]>;
+}

@@ -1,0 +1,48 @@
+import { parseIsoUtc } from '@/astro/civil-time';
+import type { SkyFrame } from '@/astro/frames';
+import { skyFrameAt } from '@/astro/frames';
+import { astroTimeAt, J2000_MS, MS_PER_DAY } from '@/astro/time';
+import type { AltAz, RaDec } from '@/astro/vector';
+import { enuFromAltAz, separationDeg, vectorFromRaDec } from '@/astro/vector';
+
+import type { Row } from './checker';
+
+const J2000_JD = 2_451_545;
+
+export function numberIn(row: Row, column: string): number {
+  const value = row[column] ? Number(row[column]) : NaN;
+  if (!Number.isFinite(value)) throw new Error(`${column} "${row[column]}" is not a number`);
+  return value;
+}
+
+/** For a row with `utc`, `lat`, `lon` and `elev`. */
+export function topocentricFrame(row: Row): SkyFrame {
+  const utcMs = parseIsoUtc(row.utc ?? '');
+  if (utcMs === null) throw new Error(`utc "${row.utc}" is not an ISO 8601 time`);
+  return skyFrameAt(utcMs, {
+    latDeg: numberIn(row, 'lat'),
+    lonDeg: numberIn(row, 'lon'),
+    elevM: numberIn(row, 'elev'),
+  });
+}
+
+/** For a row with `jd_tt`. Undoes the app's ΔT, so that its uncertainty is not measured. */
+export function geocentricFrame(row: Row): SkyFrame {
+  const tt = numberIn(row, 'jd_tt') - J2000_JD;
+  let utcMs = J2000_MS + tt * MS_PER_DAY;
+  for (let round = 0; round < 3; round++) utcMs += (tt - astroTimeAt(utcMs).tt) * MS_PER_DAY;
+  return skyFrameAt(utcMs, null);
+}
+
+/** From the columns `ra_<suffix>` and `dec_<suffix>`. */
+export const arcsecFromRaDec = (row: Row, suffix: string, place: RaDec): number =>
+  separationDeg(
+    vectorFromRaDec(numberIn(row, `ra_${suffix}`), numberIn(row, `dec_${suffix}`)),
+    vectorFromRaDec(place.raDeg, place.decDeg),
+  ) * 3600;
+
+export const arcsecFromAltAz = (row: Row, place: AltAz): number =>
+  separationDeg(
+    enuFromAltAz(numberIn(row, 'alt'), numberIn(row, 'az')),
+    enuFromAltAz(place.altDeg, place.azDeg),
+  ) * 3600;
