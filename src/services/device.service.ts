@@ -1,0 +1,10 @@
+import { askForCamera } from './device/camera-permission';
+import type { Device } from './device/device';
+import { watchNativeAttitude } from './device/native-attitude';
+import { locateNatively } from './device/native-location';
+
+export const device: Device = {
+  attitude: watchNativeAttitude,
+  cameraPermission: askForCamera,
+  location: locateNatively,
+};
