@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { skyFrameAt } from '@/astro/frames';
+import type { SkyObject } from '@/catalog/sky-object';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Notice } from '@/components/Notice';
+import { useLocationStore } from '@/stores/location.store';
+import { useSimUtcMs } from '@/stores/time.store';
+import { useViewStore } from '@/stores/view.store';
+
+import { FactGrid } from './FactGrid';
+import { factsOf } from './object-facts';
+import { TargetButton } from './TargetButton';
+
+const REFRESH_MS = 1000;
+
+interface ObjectDetailsProps {
+  object: SkyObject;
+}
+
+export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
+  const site = useLocationStore((state) => state.site);
+  const { horizon, facts } = factsOf(object, skyFrameAt(useSimUtcMs(REFRESH_MS), site));
+
+  useEffect(() => {
+    useViewStore.setState({ selectedId: object.id });
+    return () => useViewStore.setState({ selectedId: null });
+  }, [object.id]);
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        {horizon && (
+          <View className="max-w-full flex-row items-center gap-1.5">
+            <Icon
+              name={horizon === 'above' ? 'eye-outline' : 'eye-off-outline'}
+              size={18}
+              tone={horizon === 'above' ? 'accent' : 'muted'}
+            />
+            <Label variant="caption" className="shrink">
+              {horizon === 'above' ? 'Above the horizon' : 'Below the horizon'}
+            </Label>
+          </View>
+        )}
+        <TargetButton object={object} />
+      </View>
+      <FactGrid facts={facts} />
+      {!site && (
+        <Notice message="Altitude and azimuth need your location.">
+          <Button label="Choose a location" onPress={() => router.push('/locations')} />
+        </Notice>
+      )}
+    </>
+  );
+}
