@@ -6,7 +6,9 @@ import type { FixedLocus } from '@/astro/locus';
 import { astroTimeAt } from '@/astro/time';
 import type { Vec3 } from '@/astro/vector';
 import { addScaled, cross, RAD_PER_DEG, raDecFromVector, rotate } from '@/astro/vector';
+import { StarCatalog } from '@/catalog/star-catalog';
 
+import { diskReader } from '../disk-reader';
 import type { Checker, Measure, Row } from './checker';
 import {
   arcsecFromAltAz,
@@ -33,6 +35,17 @@ const locusIn = (row: Row): FixedLocus => ({
   pmRaMasPerYr: row.pm_ra_mas ? numberIn(row, 'pm_ra_mas') : 0,
   pmDecMasPerYr: row.pm_dec_mas ? numberIn(row, 'pm_dec_mas') : 0,
 });
+
+const catalog = new StarCatalog(diskReader, (path) => console.error(`Cannot read assets/${path}.`));
+
+async function catalogLocus(row: Row): Promise<FixedLocus> {
+  const [region = 0, number = 0, component = 0] = (row.tyc ?? '').split('-').map(Number);
+  const star = await catalog.byTyc(region, number, component);
+  if (!star || typeof star.locus === 'string') {
+    throw new Error(`TYC ${row.tyc} is not in the bundled catalog`);
+  }
+  return star.locus;
+}
 
 /** The app has no use for the mean equator, so nutation is taken out again, to first order. */
 function meanFromEqd(eqd: Vec3, frame: SkyFrame): Vec3 {
@@ -75,7 +88,7 @@ const fromBothSources =
   (measure: typeof measureNear) =>
   async (row: Row): Promise<Measure[]> => [
     ...measure(row, locusIn(row), 'given'),
-    //CAT
+    ...measure(row, await catalogLocus(row), 'catalog'),
   ];
 
 export const starsChecker: Checker = {

@@ -1,9 +1,11 @@
+import type { AstroTime } from 'astronomy-engine';
 import { Body, GeoVector, Illumination, KM_PER_AU, RotationAxis } from 'astronomy-engine';
 
 import type { SkyFrame } from './frames';
 import { Knots } from './knots';
 import type { BodyId } from './locus';
 import { refractEnu } from './refraction';
+import { DAYS_PER_YEAR } from './time';
 import type { Vec3 } from './vector';
 import { addScaled, DEG_PER_RAD, dot, length, normalize, rotate, scale } from './vector';
 
@@ -34,10 +36,23 @@ export const RADIUS_KM: Record<BodyId, number> = {
   neptune: 24_764,
 };
 
+const MOON_ARCSEC_PER_DAY = 47_435;
+
+/**
+ * Brown's lunar theory has a tidal acceleration of −22.4″/cy² where laser ranging gives −25.8, so
+ * its Moon runs ahead, by 1.4° in −3000. The square term is half that difference; the other two
+ * are tuned to DE431. Shifting the time moves the Moon along its orbit.
+ */
+function lunarTheoryTime(time: AstroTime): AstroTime {
+  const centuries = time.tt / (100 * DAYS_PER_YEAR);
+  const arcsec = centuries * (1.3 + centuries * (-1.68 + centuries * 0.007));
+  return time.AddDays(arcsec / MOON_ARCSEC_PER_DAY);
+}
+
 /** 0–2: apparent geocentric position in au. 3–5: north pole. 6: magnitude. */
 const knotsOf = (body: Body, stepDays: number, phase: number): Knots =>
   new Knots(stepDays, phase, (time) => {
-    const { x, y, z } = GeoVector(body, time, true);
+    const { x, y, z } = GeoVector(body, body === Body.Moon ? lunarTheoryTime(time) : time, true);
     const { north } = RotationAxis(body, time);
     return [x, y, z, north.x, north.y, north.z, Illumination(body, time).mag];
   });

@@ -20,7 +20,7 @@ export function refractionDeg(airlessAltDeg: number): number {
   return (AT_TAPER_START_DEG + SLOPE_AT_TAPER_START * depthDeg) * (1 - t * t * (3 - 2 * t));
 }
 
-const TABLE_STEPS = 1024;
+const TABLE_STEPS = 2048;
 const LOWEST_UP = Math.sin(TAPER_END_DEG * RAD_PER_DEG);
 const STEPS_PER_UP = TABLE_STEPS / (1 - LOWEST_UP);
 /** The lift is 0/0 at the zenith itself. */
