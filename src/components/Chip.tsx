@@ -5,8 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import type { ColorToken } from './palette';
 import { Touchable } from './Touchable';
-
-const MAX_TEXT_SCALE = 1.5;
+import { OVER_SKY_MAX_SCALE } from './typography';
 
 interface ChipProps {
   label: string;
@@ -37,11 +36,11 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Label variant="caption" maxScale={MAX_TEXT_SCALE} numberOfLines={1} className="shrink">
+      <Label variant="caption" maxScale={OVER_SKY_MAX_SCALE} numberOfLines={1} className="shrink">
         {label}
       </Label>
       {badge && (
-        <Label variant="caption" tone="warning" maxScale={MAX_TEXT_SCALE}>
+        <Label variant="caption" tone="warning" maxScale={OVER_SKY_MAX_SCALE}>
           {badge}
         </Label>
       )}

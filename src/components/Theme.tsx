@@ -14,12 +14,12 @@ interface ThemeProps {
   children: ReactNode;
 }
 
-/** Gives the Tailwind colour tokens their day or night values. */
+/** Gives the Tailwind colour tokens their day or night values. A modal needs its own. */
 export function Theme({ children }: ThemeProps): ReactElement {
   const palette = usePalette();
   const variables = useMemo(() => vars(variablesOf(palette)), [palette]);
   return (
-    <View className="flex-1 overflow-hidden bg-well" style={variables}>
+    <View className="flex-1 overflow-hidden" style={variables}>
       {children}
     </View>
   );

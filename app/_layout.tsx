@@ -1,0 +1,4 @@
+import '../global.css';
+
+export { AppShell as default } from '@/screens/shell/AppShell';
+export { CrashScreen as ErrorBoundary } from '@/screens/shell/CrashScreen';

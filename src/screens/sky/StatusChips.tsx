@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { Chip } from '@/components/Chip';
+import { openObject } from '@/components/navigation';
+import { SkyControl } from '@/components/SkyControl';
+import { useSkyObject } from '@/stores/catalog.store';
+import { useLocationStore } from '@/stores/location.store';
+import { useSettingsStore } from '@/stores/settings.store';
+import { setTarget } from '@/stores/target.store';
+import { goLive, useSimUtcMs, useTimeStore } from '@/stores/time.store';
+
+import { formatLatLon } from '../locations/format-site';
+
+const CLOCK_REFRESH_MS = 5000;
+
+function PlaceChip(): ReactElement {
+  const place = useLocationStore(
+    ({ active, site }) => active?.name ?? (site && formatLatLon(site.latDeg, site.lonDeg)),
+  );
+  return (
+    <Chip
+      testID="place-chip"
+      icon={place ? 'map-marker' : 'map-marker-off'}
+      tone={place ? 'muted' : 'warning'}
+      label={place ?? 'No location'}
+      accessibilityLabel={`Location: ${place ?? 'none'}. Change`}
+      onPress={() => router.push('/locations')}
+    />
+  );
+}
+
+function TimeChip(): ReactElement {
+  const live = useTimeStore((state) => state.live);
+  const zone = useSettingsStore((settings) => settings.timeZone);
+  const utcMs = useSimUtcMs(CLOCK_REFRESH_MS);
+  const clock = `${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
+  if (live) {
+    return (
+      <Chip
+        testID="time-chip"
+        icon="clock-outline"
+        tone="accent"
+        label={clock}
+        accessibilityLabel={`Live, ${clock}`}
+      />
+    );
+  }
+  const moment = `${formatDate(utcMs, zone)}, ${clock}`;
+  return (
+    <Chip
+      testID="time-chip"
+      icon="restore"
+      tone="warning"
+      label={moment}
+      badge="Not live"
+      accessibilityLabel={`Not live: ${moment}. Return to now`}
+      onPress={goLive}
+    />
+  );
+}
+
+function TargetChip(): ReactElement | null {
+  const target = useSkyObject(useSettingsStore((settings) => settings.targetId));
+  if (!target) return null;
+  return (
+    <Chip
+      testID="target-chip"
+      icon="crosshairs"
+      tone="accent"
+      label={target.name}
+      accessibilityLabel={`Target: ${target.name}. Show details`}
+      onPress={() => openObject(target.id)}
+      clear={{ label: 'Clear target', onPress: () => setTarget(null) }}
+    />
+  );
+}
+
+/** Where and when the sky is seen, and what is being looked for. */
+export function StatusChips(): ReactElement {
+  return (
+    <SkyControl name="status" className="max-w-full flex-row flex-wrap gap-x-2 self-start">
+      <PlaceChip />
+      <TimeChip />
+      <TargetChip />
+    </SkyControl>
+  );
+}
