@@ -134,7 +134,7 @@ test.each([
 
 test('silent sensors leave the view to the finger', async () => {
   await start({ readings: [] });
-  expect(state()).toMatchObject({ steering: false, sensorFault: 'no-sensors' });
+  expect(state()).toMatchObject({ steering: false, feedShowing: false, sensorFault: 'no-sensors' });
 });
 
 test('without a compass the view still tilts, and no calibration is asked for', async () => {

@@ -20,13 +20,14 @@ export function useArSession(): boolean {
   const site = useLocationStore((state) => state.site);
   const covered = useViewStore((state) => state.covered);
   const camera = useArStore((state) => state.camera);
+  const steering = useArStore((state) => state.steering);
   const inForeground = useSyncExternalStore(subscribeAppState, isInForeground);
 
   const on = ar && site !== null;
   const visible = on && inForeground && !covered;
   // The preview cannot be tinted red, so night mode goes without it.
   const wantsFeed = on && !nightMode;
-  const feedShowing = wantsFeed && visible && camera === 'granted';
+  const feedShowing = wantsFeed && visible && steering && camera === 'granted';
 
   useEffect(() => (on ? () => endSteering() : undefined), [on]);
   useEffect(() => (visible ? followSensors(site) : undefined), [visible, site]);
