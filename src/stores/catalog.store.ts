@@ -26,10 +26,7 @@ export async function findObject(id: string): Promise<SkyObject | null> {
   const known = knownObject(id);
   const number = starNumberIn(id);
   if (known || !number) return known;
-  const star = await ('hip' in number
-    ? starCatalog.byHip(number.hip)
-    : starCatalog.byTyc(...number.tyc));
-  return star && (knownObject(star.id) ?? star);
+  return 'hip' in number ? starCatalog.byHip(number.hip) : starCatalog.byTyc(...number.tyc);
 }
 
 /** Undefined while the star files are being read; null when there is no such object. */
