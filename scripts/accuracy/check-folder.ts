@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 
 import { bodiesChecker, farBodiesChecker } from './bodies';
 import type { Checker, Measure, Row } from './checker';
+import { declinationChecker } from './declination';
 import { farStarsChecker, starsChecker } from './stars';
 
 const CHECKERS: readonly Checker[] = [
@@ -12,6 +13,7 @@ const CHECKERS: readonly Checker[] = [
   farStarsChecker,
   bodiesChecker,
   farBodiesChecker,
+  declinationChecker,
 ];
 
 export interface FileReport {
