@@ -1,0 +1,32 @@
+import type { ScreenPoint, ScreenRect } from './scene';
+
+export const overlaps = (a: ScreenRect, b: ScreenRect, gapPt = 0): boolean =>
+  a.x < b.x + b.width + gapPt &&
+  b.x < a.x + a.width + gapPt &&
+  a.y < b.y + b.height + gapPt &&
+  b.y < a.y + a.height + gapPt;
+
+export const squareAround = ({ x, y }: ScreenPoint, halfSide: number): ScreenRect => ({
+  x: x - halfSide,
+  y: y - halfSide,
+  width: 2 * halfSide,
+  height: 2 * halfSide,
+});
+
+export const centerOf = (rect: ScreenRect): ScreenPoint => ({
+  x: rect.x + rect.width / 2,
+  y: rect.y + rect.height / 2,
+});
+
+/** The larger of the parts of the screen above a sheet and to its left. */
+export function rectBeside(
+  sheet: ScreenRect | null,
+  widthPt: number,
+  heightPt: number,
+): ScreenRect {
+  const screen = { x: 0, y: 0, width: widthPt, height: heightPt };
+  if (!sheet) return screen;
+  return sheet.y * widthPt > sheet.x * heightPt
+    ? { ...screen, height: sheet.y }
+    : { ...screen, width: sheet.x };
+}
