@@ -9,6 +9,7 @@ import {
 } from '@/astro/vector';
 
 import type { GeomagneticField } from './geomagnetic';
+import { HandMotion } from './hand-motion';
 import { ErrorKalman, type Term } from './kalman';
 import { follow, lowPassShare } from './low-pass';
 import { matrixOf, multiply, type Quaternion, turnBy } from './quaternion';
@@ -30,7 +31,7 @@ const GRAVITY_M_PER_S2 = 9.81;
 const START_TILT_RAD = 6 * RAD_PER_DEG;
 const START_HEADING_RAD = 45 * RAD_PER_DEG;
 const START_SPEED_M_PER_S = 0.3;
-const START_BIAS_RAD_PER_S = 2 * RAD_PER_DEG;
+const START_BIAS_RAD_PER_S = 3 * RAD_PER_DEG;
 const START_HARD_IRON_UT = 2;
 const START_FIELD_UT = 4;
 
@@ -42,8 +43,6 @@ const BIAS_WALK = 0.01 * RAD_PER_DEG;
 const HARD_IRON_WALK = 0.05;
 const FIELD_WALK = 0.1;
 
-/** The noise density, in m/s·√s, of "the hand stays where it is". */
-const HAND_SPEED_NOISE = 0.2;
 /** Hand movement averages out to less than this, so a greater lean means a gyroscope fault. */
 const BELIEVABLE_LEAN_G = 0.07;
 const LEAN_TIME_CONSTANT_S = 1;
@@ -60,6 +59,7 @@ export class AttitudeEstimator {
   private readonly kalman = new ErrorKalman(STATE_COUNT);
   /** Every state but the attitude, whose slots stay unused. */
   private readonly state = new Float64Array(STATE_COUNT);
+  private readonly hand = new HandMotion();
   private enuFromDevice: Mat3;
   private meanForceG: Vec3 = [0, 0, 1];
 
@@ -135,11 +135,12 @@ export class AttitudeEstimator {
     const force = this.toEnu(upG);
     this.watchLean(stepS, force);
     const speedPerG = GRAVITY_M_PER_S2 * stepS;
+    const speedNoise = this.hand.nextSpeedNoise(stepS, upG);
     this.kalman.couple(VELOCITY, TILT_NORTH, speedPerG);
     this.kalman.couple(VELOCITY + 1, TILT_EAST, -speedPerG);
     for (let axis = 0; axis < 2; axis++) {
       const speed = (this.state[VELOCITY + axis]! += force[axis]! * speedPerG);
-      this.kalman.measure([[VELOCITY + axis, 1]], -speed, HAND_SPEED_NOISE ** 2 / stepS);
+      this.kalman.measure([[VELOCITY + axis, 1]], -speed, speedNoise ** 2 / stepS);
     }
     this.applyCorrection();
   }

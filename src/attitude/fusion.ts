@@ -3,7 +3,7 @@ import { length, RAD_PER_DEG, scale, type Vec3 } from '@/astro/vector';
 import { Compass } from './compass';
 import { AttitudeEstimator } from './estimator';
 import type { GeomagneticField } from './geomagnetic';
-import { follow, lowPassShare } from './low-pass';
+import { lowPassShare } from './low-pass';
 import {
   multiply,
   NO_TURN,
@@ -34,7 +34,6 @@ export class AttitudeFilter {
   private accelerometerS = -Infinity;
   private gyroscopeS = -Infinity;
   private magnetometerS = -Infinity;
-  private lastRadPerS: Vec3 = [0, 0, 0];
   private readonly trueFromMagnetic: Quaternion;
 
   constructor(private readonly field: GeomagneticField) {
@@ -61,9 +60,8 @@ export class AttitudeFilter {
     if (!Number.isFinite(tS + length(radPerS))) return;
     const stepS = tS - this.gyroscopeS;
     if (stepS < 0 || stepS >= GYROSCOPE_SILENT_S) this.estimator?.forgetAttitude();
-    else this.estimator?.integrate(stepS, follow(this.lastRadPerS, radPerS, 0.5));
+    else this.estimator?.integrate(stepS, radPerS);
     this.gyroscopeS = tS;
-    this.lastRadPerS = radPerS;
   }
 
   addMagnetometer(tS: number, uT: Vec3): void {
