@@ -33,7 +33,7 @@ export const SLOW_MAS_PER_YR = 127;
 /** Just above that of Barnard's Star. */
 export const FASTEST_MAS_PER_YR = 10_400;
 
-export const tilesPerFace = (level: number): number => 4 ** level;
+const tilesPerFace = (level: number): number => 4 ** level;
 const SKY_AT_LEVEL_3 = 6 * tilesPerFace(3);
 
 const blockFile = (name: string, blockCount: number): BlockFile => ({
