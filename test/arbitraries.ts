@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_UTC_MS, MIN_UTC_MS } from '@/astro/time';
 import { vectorFromRaDec } from '@/astro/vector';

@@ -1,8 +1,9 @@
+import type { Place } from '@/astro/apparent';
 import { placeOf } from '@/astro/apparent';
 import type { BodyId } from '@/astro/locus';
 import { BODY_IDS } from '@/astro/locus';
 
-import type { Checker, Row } from './checker';
+import type { Checker, Measure, Row } from './checker';
 import {
   arcsecFromAltAz,
   arcsecFromRaDec,
@@ -20,9 +21,6 @@ function bodyIn(row: Row): BodyId {
   return id;
 }
 
-const j2000Tolerance = (id: BodyId, toleranceArcsec: number): number =>
-  id === 'moon' ? Math.max(toleranceArcsec, MOON_J2000_TOLERANCE_ARCSEC) : toleranceArcsec;
-
 function classOf(id: BodyId): [name: string, toleranceArcsec: number] {
   if (id === 'sun') return ['Sun', 5];
   return id === 'moon' ? ['Moon', 20] : ['planets', 30];
@@ -34,24 +32,35 @@ function eraOf(year: number): [name: string, toleranceArcsec: number] {
   return year >= -1000 ? ['−1000 to 999', 45 * 60] : ['before −1000', 2.5 * 3600];
 }
 
+function measureRaDec(row: Row, place: Place, name: string, toleranceArcsec: number): Measure[] {
+  const j2000Floor = bodyIn(row) === 'moon' ? MOON_J2000_TOLERANCE_ARCSEC : 0;
+  return [
+    {
+      label: `${name}, J2000`,
+      errorArcsec: arcsecFromRaDec(row, 'j2000', place.j2000),
+      toleranceArcsec: Math.max(toleranceArcsec, j2000Floor),
+    },
+    {
+      label: `${name}, of date`,
+      errorArcsec: arcsecFromRaDec(row, 'date', place.ofDate),
+      toleranceArcsec,
+    },
+  ];
+}
+
 export const bodiesChecker: Checker = {
   columns: [...PLACE_COLUMNS, 'utc', 'lat', 'lon', 'elev', 'alt', 'az'],
   measure(row) {
     const id = bodyIn(row);
-    const { j2000, ofDate, airless } = placeOf(id, topocentricFrame(row));
+    const place = placeOf(id, topocentricFrame(row));
     const [name, toleranceArcsec] = classOf(id);
     return [
+      ...measureRaDec(row, place, name, toleranceArcsec),
       {
-        label: `${name}, J2000`,
-        errorArcsec: arcsecFromRaDec(row, 'j2000', j2000),
-        toleranceArcsec: j2000Tolerance(id, toleranceArcsec),
-      },
-      {
-        label: `${name}, of date`,
-        errorArcsec: arcsecFromRaDec(row, 'date', ofDate),
+        label: `${name}, alt/az`,
+        errorArcsec: arcsecFromAltAz(row, place.airless!),
         toleranceArcsec,
       },
-      { label: `${name}, alt/az`, errorArcsec: arcsecFromAltAz(row, airless!), toleranceArcsec },
     ];
   },
 };
@@ -60,20 +69,9 @@ export const farBodiesChecker: Checker = {
   columns: [...PLACE_COLUMNS, 'year', 'jd_tt'],
   measure(row) {
     const id = bodyIn(row);
-    const { j2000, ofDate } = placeOf(id, geocentricFrame(row));
+    const place = placeOf(id, geocentricFrame(row));
     const [era, toleranceArcsec] = eraOf(numberIn(row, 'year'));
     const name = `${era}, ${id === 'moon' ? 'Moon' : 'Sun and planets'}`;
-    return [
-      {
-        label: `${name}, J2000`,
-        errorArcsec: arcsecFromRaDec(row, 'j2000', j2000),
-        toleranceArcsec: j2000Tolerance(id, toleranceArcsec),
-      },
-      {
-        label: `${name}, of date`,
-        errorArcsec: arcsecFromRaDec(row, 'date', ofDate),
-        toleranceArcsec,
-      },
-    ];
+    return measureRaDec(row, place, name, toleranceArcsec);
   },
 };

@@ -1,5 +1,5 @@
 import { Observer, Rotation_EQJ_HOR } from 'astronomy-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyDirection, anySite, anyUtcMs } from '../../test/arbitraries';
 import {

@@ -1,5 +1,5 @@
 import { Body, Equator, Libration, Observer } from 'astronomy-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyBetween, anySite, anyUtcMs } from '../../test/arbitraries';
 import { bodyAt, isBodyCached } from './bodies';
