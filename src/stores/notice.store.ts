@@ -50,13 +50,15 @@ export function confirmDelete(question: Question): Promise<boolean> {
   });
 }
 
-/** Whether the write went through. If not, the user is told that `action` failed. */
+/** Whether the write went through. If not, the user is told so until a retry works. */
 export async function reportedWrite(action: string, write: Promise<unknown>): Promise<boolean> {
+  const failure = `Could not ${action}. The device's storage may be full.`;
   try {
     await write;
+    if (useNoticeStore.getState().toast?.message === failure) dismissToast();
     return true;
   } catch {
-    showToast(`Could not ${action}. The device's storage may be full.`, 'error');
+    showToast(failure, 'error');
     return false;
   }
 }

@@ -71,6 +71,15 @@ test('failed writes show an error and keep the previous values', async () => {
   expect(app.places()).toMatchObject({ site: HOME_SITE, locations: [{ id: 'a' }] });
 });
 
+test('a retry that works withdraws the error', async () => {
+  const app = await launch();
+  mockDisk.failWrites = true;
+  await app.saveLocation(HOME);
+  mockDisk.failWrites = false;
+  await app.saveLocation(HOME);
+  expect(app.toast()).toBeUndefined();
+});
+
 test('link values last for the run and are not saved along with other changes', async () => {
   const app = await launch();
   await app.saveLocation(HOME);

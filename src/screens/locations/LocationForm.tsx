@@ -7,7 +7,6 @@ import { Field } from '@/components/Field';
 import { Section } from '@/components/Section';
 import { saveLocation, useLocationStore } from '@/stores/location.store';
 import { showToast } from '@/stores/notice.store';
-import { useSettingsStore } from '@/stores/settings.store';
 
 import { type DraftErrors, EMPTY_DRAFT, type LocationDraft, readDraft } from './location-draft';
 
@@ -16,13 +15,12 @@ const useDraft = create<LocationDraft>(() => EMPTY_DRAFT);
 
 export function LocationForm(): ReactElement {
   const draft = useDraft();
-  const elevationUnit = useSettingsStore((settings) => settings.elevationUnit);
   const [errors, setErrors] = useState<DraftErrors>({});
   const [saving, setSaving] = useState(false);
 
   async function save(): Promise<void> {
     if (saving) return;
-    const result = readDraft(draft, elevationUnit, useLocationStore.getState().locations);
+    const result = readDraft(draft, useLocationStore.getState().locations);
     if ('errors' in result) return setErrors(result.errors);
     setErrors({});
     setSaving(true);
@@ -58,12 +56,7 @@ export function LocationForm(): ReactElement {
         placeholder="Such as 11.58 or 70.7 W"
         {...bind('lon')}
       />
-      <Field
-        label={`Elevation (${elevationUnit})`}
-        kind="decimal"
-        placeholder="Optional"
-        {...bind('elevation')}
-      />
+      <Field label="Elevation (m)" kind="decimal" placeholder="Optional" {...bind('elevation')} />
       <Field label="Name" placeholder="Optional" {...bind('name')} />
       <Button label="Save location" className="mt-2" disabled={saving} onPress={save} />
     </Section>

@@ -6,9 +6,8 @@ import { Section } from '@/components/Section';
 import type { SavedLocation } from '@/services/records';
 import { chooseLocation, deleteLocation, useLocationStore } from '@/stores/location.store';
 import { confirmDelete } from '@/stores/notice.store';
-import { useSettingsStore } from '@/stores/settings.store';
 
-import { formatElevation, formatLatLon } from './format-site';
+import { formatLatLon } from './format-site';
 
 interface LocationRowProps {
   location: SavedLocation;
@@ -16,7 +15,6 @@ interface LocationRowProps {
 
 function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowProps): ReactElement {
   const inUse = useLocationStore((state) => state.active?.id === id);
-  const elevationUnit = useSettingsStore((settings) => settings.elevationUnit);
 
   async function askToDelete(): Promise<void> {
     const message = inUse
@@ -29,7 +27,7 @@ function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowPr
     <ListRow
       testID="saved-location"
       title={name}
-      detail={`${inUse ? 'In use · ' : ''}${formatLatLon(lat, lon)}, ${formatElevation(elev_m, elevationUnit)}`}
+      detail={`${inUse ? 'In use · ' : ''}${formatLatLon(lat, lon)}, ${Math.round(elev_m)}\u00a0m`}
       icon={inUse ? 'radiobox-marked' : 'radiobox-blank'}
       selected={inUse}
       onPress={() => chooseLocation(id)}

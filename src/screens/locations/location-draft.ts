@@ -1,9 +1,7 @@
 import type { Typed } from '@/astro/typed-number';
 import { parseDecimal, parseLatitude, parseLongitude, parseWhole } from '@/astro/typed-number';
-import type { SavedLocation, Settings } from '@/services/records';
-import { checked, ELEVATION_RANGE_M, locationSchema, numberBetween } from '@/services/records';
-
-import { METERS_PER_UNIT } from './format-site';
+import type { SavedLocation } from '@/services/records';
+import { checked, locationSchema } from '@/services/records';
 
 export const EMPTY_DRAFT = { lat: '', lon: '', elevation: '', name: '' };
 
@@ -12,14 +10,10 @@ export type LocationDraft = typeof EMPTY_DRAFT;
 
 export type DraftErrors = Partial<LocationDraft>;
 
-function readElevationM(text: string, unit: Settings['elevationUnit']): Typed {
-  const meters = METERS_PER_UNIT[unit];
-  const { min, max } = ELEVATION_RANGE_M;
-  const rule = numberBetween(Math.ceil(min / meters), Math.floor(max / meters), ` ${unit}`);
+function readElevationM(text: string): Typed {
   // Whole first, since "1,200" is a mountain and not 1.2 m.
   const whole = parseWhole(text.trim() || '0');
-  const typed = checked('value' in whole ? whole : parseDecimal(text), rule);
-  return 'value' in typed ? { value: typed.value * meters } : typed;
+  return checked('value' in whole ? whole : parseDecimal(text), locationSchema.shape.elev_m);
 }
 
 function readName(text: string, saved: readonly SavedLocation[]): Typed<string> {
@@ -38,12 +32,11 @@ const causeOf = (typed: Typed<unknown>): string | undefined =>
 /** The location that the form describes, or the cause for each field that is wrong. */
 export function readDraft(
   draft: LocationDraft,
-  elevationUnit: Settings['elevationUnit'],
   saved: readonly SavedLocation[],
 ): { place: Omit<SavedLocation, 'id'> } | { errors: DraftErrors } {
   const lat = checked(parseLatitude(draft.lat), locationSchema.shape.lat);
   const lon = checked(parseLongitude(draft.lon), locationSchema.shape.lon);
-  const elevation = readElevationM(draft.elevation, elevationUnit);
+  const elevation = readElevationM(draft.elevation);
   const name = readName(draft.name, saved);
   if ('value' in lat && 'value' in lon && 'value' in elevation && 'value' in name) {
     return {
