@@ -10,6 +10,7 @@ const NIGHT_RED_LIMIT = 200;
 /** Serves the web build, and fails a test on any page error or any request to another origin. */
 export const test = base.extend<{ offlineGuard: void }, { siteOrigin: string }>({
   siteOrigin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     async ({}, provide) => {
       const site = await serveSite();
       await provide(site.origin);

@@ -40,7 +40,7 @@ export function Chip({
         {label}
       </Label>
       {badge && (
-        <Label variant="caption" tone="warning" maxScale={OVER_SKY_MAX_SCALE}>
+        <Label variant="caption" tone="warning" className="shrink-0" maxScale={OVER_SKY_MAX_SCALE}>
           {badge}
         </Label>
       )}

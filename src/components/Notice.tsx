@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { OVER_SKY_MAX_SCALE } from './typography';
 
 interface NoticeProps {
   message: string;
@@ -32,7 +33,7 @@ export function Notice({
             size={20}
             tone={warns ? 'warning' : 'muted'}
           />
-          <Label role="alert" variant="caption" className="shrink">
+          <Label role="alert" variant="caption" maxScale={OVER_SKY_MAX_SCALE} className="shrink">
             {message}
           </Label>
         </View>

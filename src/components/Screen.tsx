@@ -7,6 +7,7 @@ import { useViewStore } from '@/stores/view.store';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { goBack } from './navigation';
+import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
   title: string;
@@ -39,6 +40,9 @@ export function Screen({ title, action, onBack = goBack, children }: ScreenProps
               {children}
             </View>
           </ScrollView>
+          <View className="px-4">
+            <ToastHost />
+          </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
     </View>

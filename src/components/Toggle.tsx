@@ -19,7 +19,7 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps): ReactEl
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      className="flex-row items-center gap-3 rounded-control bg-panel px-4 py-3"
+      className="flex-row items-center gap-2 rounded-control bg-panel py-3 pl-4 pr-3"
     >
       <RowText title={label} detail={detail} />
       <View

@@ -17,7 +17,7 @@ const VARIANTS = {
 
 export type TextVariant = keyof typeof VARIANTS;
 
-/** Chips grow no further with the text size, or they would hide the sky. */
+/** Chips and messages grow no further with the text size, or they would hide the sky. */
 export const OVER_SKY_MAX_SCALE = 1.5;
 
 const LINE_HEIGHT = 1.35;

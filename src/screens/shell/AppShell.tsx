@@ -9,7 +9,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { ICON_FONT } from '@/components/Icon';
 import { Theme } from '@/components/Theme';
-import { ToastHost } from '@/components/ToastHost';
 import { FONT_FILES } from '@/components/typography';
 import { useSettingsStore } from '@/stores/settings.store';
 import { loadStoredData } from '@/stores/startup';
@@ -54,7 +53,6 @@ export function AppShell(): ReactElement | null {
             <SkyChrome />
           </View>
           <Slot />
-          <ToastHost />
           <ConfirmationHost />
         </View>
       </Theme>

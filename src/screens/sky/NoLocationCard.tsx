@@ -6,6 +6,8 @@ import { Label } from '@/components/Label';
 import { LocationPrompt } from '@/components/LocationPrompt';
 import { SkyControl } from '@/components/SkyControl';
 
+import { ArOverlay } from '../ar/ArOverlay';
+
 interface NoLocationCardProps {
   /** Left out while the card cannot be put away. */
   onDismiss?: () => void;
@@ -26,7 +28,8 @@ export function NoLocationCard({ onDismiss }: NoLocationCardProps): ReactElement
             <IconButton icon="close" label="Not now" tone="muted" onPress={onDismiss} />
           )}
         </View>
-        <View className="px-4 pb-4">
+        <View className="gap-3 px-4 pb-4">
+          <ArOverlay />
           <LocationPrompt />
         </View>
       </ScrollView>

@@ -2,8 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SkyControl } from '@/components/SkyControl';
+import { ToastHost } from '@/components/ToastHost';
 import { useLandscape } from '@/components/use-landscape';
 import { useLocationStore } from '@/stores/location.store';
+import { useNoticeStore } from '@/stores/notice.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useViewStore } from '@/stores/view.store';
 
@@ -21,6 +24,7 @@ export function SkyChrome(): ReactElement | null {
   const sheet = useViewStore((state) => state.sheetRect);
   const hasSite = useLocationStore((state) => state.site !== null);
   const ar = useSettingsStore((settings) => settings.ar);
+  const hasToast = useNoticeStore((state) => state.toast !== null);
   const [cardDismissed, setCardDismissed] = useState(false);
   if (covered) return null;
 
@@ -37,10 +41,16 @@ export function SkyChrome(): ReactElement | null {
       {landscape && <Rail upright />}
       <View pointerEvents="box-none" className="flex-1 gap-2">
         <StatusChips />
+        {hasToast && (
+          <SkyControl name="toast" className="w-full max-w-[440px] self-center">
+            <ToastHost />
+          </SkyControl>
+        )}
         <View pointerEvents="box-none" className="flex-1 items-center justify-end gap-2">
-          <ArOverlay />
-          {asksForSite && (
+          {asksForSite ? (
             <NoLocationCard onDismiss={ar ? undefined : () => setCardDismissed(true)} />
+          ) : (
+            <ArOverlay />
           )}
         </View>
         {!landscape && !sheet && <Rail upright={false} />}
