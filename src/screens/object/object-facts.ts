@@ -28,9 +28,12 @@ export interface ObjectFacts {
 
 const raDecText = ({ raDeg, decDeg }: RaDec): string => `${formatRa(raDeg)}\n${formatDec(decDeg)}`;
 
+/** So that 359.999° reads 0.00°, not 360.00°. */
+const roundedAzDeg = (azDeg: number): number => (Math.round(azDeg * 100) / 100) % 360;
+
 const horizontalFacts = ({ altDeg, azDeg }: AltAz): Fact[] => [
   { label: 'Altitude', value: formatDegrees(altDeg, 2) },
-  { label: 'Azimuth', value: `${formatDegrees(azDeg, 2)} ${compassPoint(azDeg)}` },
+  { label: 'Azimuth', value: `${formatDegrees(roundedAzDeg(azDeg), 2)} ${compassPoint(azDeg)}` },
 ];
 
 function appearanceFacts(object: SkyObject, frame: SkyFrame): Fact[] {
