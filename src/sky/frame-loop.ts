@@ -8,13 +8,14 @@ export interface FrameClock {
 /** Just under a sixtieth of a second, so that faster displays skip frames. */
 const MIN_FRAME_GAP_MS = 13;
 /** After a rest or a stall, animations resume rather than jump. */
-const MAX_STEP_MS = 100;
+const MAX_STEP_MS = { moving: 300, rested: 60 };
 
 /** Draws only when asked. `draw` returns how long its picture stays good: 0 while things move. */
 export class FrameLoop {
   private cancel: (() => void) | null = null;
   private frameRequested = false;
   private paused = false;
+  private state: keyof typeof MAX_STEP_MS = 'rested';
   private lastFrameMs = -Infinity;
 
   constructor(
@@ -43,7 +44,8 @@ export class FrameLoop {
     const gapMs = nowMs - this.lastFrameMs;
     if (gapMs < MIN_FRAME_GAP_MS) return this.wake();
     this.lastFrameMs = nowMs;
-    const goodForMs = this.draw(gapMs > 10 * MAX_STEP_MS ? 16 : Math.min(gapMs, MAX_STEP_MS));
+    const goodForMs = this.draw(Math.min(gapMs, MAX_STEP_MS[this.state]));
+    this.state = goodForMs > 0 ? 'rested' : 'moving';
     if (goodForMs <= MIN_FRAME_GAP_MS) return this.wake();
     if (goodForMs < Infinity && !this.frameRequested && !this.paused) {
       this.cancel = this.clock.after(goodForMs, this.wake);

@@ -1,7 +1,7 @@
 import type { BodyState } from '@/astro/bodies';
 import { coveredFraction } from '@/astro/discs';
-import { earthShadowAt } from '@/astro/moon';
 import type { SkyFrame } from '@/astro/frames';
+import { earthShadowAt } from '@/astro/moon';
 import { DEG_PER_RAD, separationDeg } from '@/astro/vector';
 
 import { ramp } from './ramp';

@@ -2,18 +2,18 @@ import { mix, ramp } from './ramp';
 
 // The constants in this file are tuned by eye.
 const WHOLE_CATALOG_MAG = 16.2;
-const MIN_RADIUS_PT = 0.6;
-const BASE_RADIUS_PT = 0.44;
-const GROWTH_PER_MAG = 0.285;
+const MIN_RADIUS_PT = 0.7;
+const BASE_RADIUS_PT = 0.52;
+const GROWTH_PER_MAG = 0.27;
 const MAX_EXCESS_MAG = 9.2;
-const HALO_FROM_MAG = 3;
+const HALO_FROM_MAG = 2.5;
 const HALO_FULL_MAG = 7;
 const HALO_RADII = 5;
 
 /** The magnitude at which stars fade to nothing. Zoom deepens it until the whole catalog shows. */
 export function fadeOutMag(fovDeg: number, nakedEyeLimitMag: number): number {
   const octaves = Math.log2(60 / fovDeg);
-  const zoomedMag = nakedEyeLimitMag + 0.9 + octaves * (octaves > 0 ? 1.25 : 0.5);
+  const zoomedMag = nakedEyeLimitMag + 0.9 + octaves * (octaves > 0 ? 1.25 : 0.4);
   return mix(
     zoomedMag,
     WHOLE_CATALOG_MAG,
@@ -50,7 +50,7 @@ float3 starLight(float distancePt, float reachPt, float excess, float3 tint) {
   float core = 1 - smoothstep(0.62 * radius - 0.35, radius + 0.35, distancePt);
   float halo = haloShare(excess) * (0.42 / (1 + 1.1 * q * q)) * (1 - smoothstep(0.3 * reachPt, reachPt, distancePt));
   float3 coreTint = mix(tint, float3(1), haloShare(excess) * 0.8 * (1 - smoothstep(0.2, 0.9, q)));
-  float strength = clamp(excess / 3, 0, 1);
+  float strength = clamp(excess / 2.4, 0, 1);
   return (core * coreTint + halo * tint * tint) * strength * (1.5 - 0.5 * strength);
 }`;
 

@@ -26,7 +26,7 @@ ${NIGHT_SKSL}
 
 float3 glowOfAir(float3 ray, float height) {
   float low = exp(-4.5 * height);
-  float3 glow = mix(float3(0.014, 0.022, 0.05), float3(0.05, 0.075, 0.115), low);
+  float3 glow = mix(float3(0.022, 0.034, 0.072), float3(0.05, 0.075, 0.115), low);
   glow += dark.y * mix(float3(0.05, 0.055, 0.075), float3(0.26, 0.19, 0.14), low);
   float fromMoon = distance(ray, moon);
   glow += dark.x * (float3(0.04, 0.07, 0.13) * (1 + low) + float3(0.1, 0.11, 0.13) * exp(-7 * fromMoon));
@@ -108,7 +108,7 @@ export class Air {
     this.groundOpacity = fadeToward(this.groundOpacity, groundGoal, view.stepMs);
     const strength = overFeed
       ? 0
-      : 0.72 *
+      : 0.62 *
         lighting.darkness *
         ramp(scene.nakedEyeLimitMag, 3.8, 6.8) *
         ramp(camera.fovDeg, 6, 26);

@@ -24,9 +24,10 @@ import type { MeshCut, PatchMesh } from './patch-mesh';
 import { meshCutOf } from './patch-mesh';
 import { SPRITE_SKSL } from './sprite-shader';
 
-const BUILD_BUDGET_MS = 2;
+/** Shares of a frame's time that go to building meshes. */
+const BUILD_SHARE = 0.1;
 /** While the view has holes, filling them matters more than the frame rate. */
-const CATCH_UP_BUDGET_MS = 6;
+const CATCH_UP_SHARE = 0.18;
 /** Patches are made ready this far round the view, as a share of its radius. */
 const LOOK_AHEAD = 0.3;
 const TWINKLE_DEPTH = 0.3;
@@ -148,7 +149,7 @@ export class StarField {
   /** Builds what is in view first, then its surroundings, then the next wider level. */
   private build(view: View, level: number, inView: Placed[]): boolean {
     const hasHoles = inView.some(({ patch }) => !this.meshes.get(patch));
-    const deadlineMs = performance.now() + (hasHoles ? CATCH_UP_BUDGET_MS : BUILD_BUDGET_MS);
+    const deadlineMs = performance.now() + view.stepMs * (hasHoles ? CATCH_UP_SHARE : BUILD_SHARE);
     const years = view.frame.yearsSinceJ2000;
     const cut = meshCutOf(level, view.scene);
     for (;;) {
