@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { skyFrameAt } from '@/astro/frames';
 import type { SkyObject } from '@/catalog/sky-object';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { Notice } from '@/components/Notice';
+import { LocationPrompt } from '@/components/LocationPrompt';
 import { useLocationStore } from '@/stores/location.store';
 import { useSimUtcMs } from '@/stores/time.store';
 import { useViewStore } from '@/stores/view.store';
@@ -49,11 +47,7 @@ export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
         <TargetButton object={object} />
       </View>
       <FactGrid facts={facts} />
-      {!site && (
-        <Notice message="Altitude and azimuth need your location.">
-          <Button label="Choose a location" onPress={() => router.push('/locations')} />
-        </Notice>
-      )}
+      {!site && <LocationPrompt />}
     </>
   );
 }
