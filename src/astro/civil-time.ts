@@ -3,13 +3,16 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './time';
 export type TimeZoneChoice = 'local' | 'utc';
 
 /** Years are astronomical (0 is 1 BC) and months start at 1. */
-export interface CivilTime {
+export interface CivilFields {
   year: number;
   month: number;
   day: number;
   hour: number;
   minute: number;
   second: number;
+}
+
+export interface CivilTime extends CivilFields {
   /** Ahead of UTC. */
   offsetMinutes: number;
   /** The date is of the Julian calendar, as all are before 15 October 1582. */
@@ -24,8 +27,14 @@ const gregorianMidnightMs = (year: number, month: number, day: number): number =
 
 // The Julian calendar repeats every four years, and 1968–1971 is such a cycle in `Date` too.
 const CYCLE_MS = 1461 * MS_PER_DAY;
-const CYCLE_START_MS = Date.UTC(1968, 0, 1);
+const CYCLE_YEAR = 1968;
+const CYCLE_START_MS = Date.UTC(CYCLE_YEAR, 0, 1);
 const JULIAN_LAG_MS = 13 * MS_PER_DAY;
+
+function julianMidnightMs(year: number, month: number, day: number): number {
+  const cycles = Math.floor((year - CYCLE_YEAR) / 4);
+  return gregorianMidnightMs(year - 4 * cycles, month, day) + cycles * CYCLE_MS + JULIAN_LAG_MS;
+}
 
 const clockMs = (hour: number, minute: number, second: number): number =>
   hour * MS_PER_HOUR + minute * MS_PER_MINUTE + Math.round(second * 1000);
@@ -50,6 +59,20 @@ export function civilFromUtcMs(utcMs: number, zone: TimeZoneChoice): CivilTime {
     offsetMinutes,
     julian,
   };
+}
+
+/** A time that the clocks repeat is read as the first; one that they skip moves forward. */
+export function utcMsFromCivil(fields: CivilFields, zone: TimeZoneChoice): number {
+  const { year, month, day, hour, minute, second } = fields;
+  const gregorianMs = gregorianMidnightMs(year, month, day);
+  const midnightMs =
+    gregorianMs < GREGORIAN_START_MS ? julianMidnightMs(year, month, day) : gregorianMs;
+  const wallMs = midnightMs + clockMs(hour, minute, second);
+  const offsetBefore = offsetMinutesAt(wallMs - MS_PER_DAY, zone);
+  const offset = [offsetBefore, offsetMinutesAt(wallMs + MS_PER_DAY, zone)].find(
+    (minutes) => offsetMinutesAt(wallMs - minutes * MS_PER_MINUTE, zone) === minutes,
+  );
+  return wallMs - (offset ?? offsetBefore) * MS_PER_MINUTE;
 }
 
 const ISO_DATE = /([+-]\d{4,6}|\d{4})-(\d\d)-(\d\d)/;

@@ -2,7 +2,20 @@ import type { TimeZoneChoice } from './civil-time';
 import { civilFromUtcMs } from './civil-time';
 import { twoDigits } from './format-number';
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 function formatYear(year: number): string {
   if (year < 1) return `${1 - year} BC`;
@@ -12,7 +25,7 @@ function formatYear(year: number): string {
 /** "2 Aug 2027", "15 Jun 763 BC (Julian)" */
 export function formatDate(utcMs: number, zone: TimeZoneChoice): string {
   const { year, month, day, julian } = civilFromUtcMs(utcMs, zone);
-  return `${day} ${MONTHS[month - 1]} ${formatYear(year)}${julian ? ' (Julian)' : ''}`;
+  return `${day} ${MONTHS[month - 1]!.slice(0, 3)} ${formatYear(year)}${julian ? ' (Julian)' : ''}`;
 }
 
 /** "22:05" */
@@ -29,3 +42,7 @@ export function formatOffset(utcMs: number, zone: TimeZoneChoice): string {
   const minutes = size % 60 === 0 ? '' : `:${twoDigits(size % 60)}`;
   return `UTC${offsetMinutes < 0 ? '−' : '+'}${Math.floor(size / 60)}${minutes}`;
 }
+
+/** "August 2027". Months start at 1. */
+export const formatMonth = (year: number, month: number): string =>
+  `${MONTHS[month - 1]} ${formatYear(year)}`;
