@@ -11,14 +11,11 @@ import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
   title: string;
-  /** A button at the end of the title bar. */
-  action?: ReactNode;
-  onBack?: () => void;
   children: ReactNode;
 }
 
 /** A scrolling page that hides the sky, which rests meanwhile. */
-export function Screen({ title, action, onBack = goBack, children }: ScreenProps): ReactElement {
+export function Screen({ title, children }: ScreenProps): ReactElement {
   useEffect(() => {
     useViewStore.setState({ covered: true });
     return () => useViewStore.setState({ covered: false });
@@ -29,11 +26,10 @@ export function Screen({ title, action, onBack = goBack, children }: ScreenProps
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <SafeAreaView style={{ flex: 1 }}>
           <View className="w-full max-w-[640px] flex-row items-center gap-1 self-center px-1 py-1.5">
-            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            <IconButton icon="arrow-left" label="Back" onPress={goBack} />
             <Label role="heading" variant="title" className="flex-1">
               {title}
             </Label>
-            {action}
           </View>
           <ScrollView keyboardShouldPersistTaps="handled">
             <View className="w-full max-w-[640px] gap-4 self-center px-4 pb-6 pt-2">
