@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useViewStore } from '@/stores/view.store';
@@ -7,6 +7,7 @@ import { useViewStore } from '@/stores/view.store';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { goBack } from './navigation';
+import { Scroller } from './Scroller';
 import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
@@ -31,11 +32,11 @@ export function Screen({ title, children }: ScreenProps): ReactElement {
               {title}
             </Label>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <Scroller>
             <View className="w-full max-w-[640px] gap-4 self-center px-4 pb-6 pt-2">
               {children}
             </View>
-          </ScrollView>
+          </Scroller>
           <View className="px-4">
             <ToastHost />
           </View>

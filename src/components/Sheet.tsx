@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useViewStore } from '@/stores/view.store';
@@ -7,6 +7,7 @@ import { useViewStore } from '@/stores/view.store';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { backToSky } from './navigation';
+import { Scroller } from './Scroller';
 import { useLandscape } from './use-landscape';
 
 const MARGIN_PT = 8;
@@ -50,9 +51,9 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
         </View>
         <IconButton icon="close" label="Close" onPress={backToSky} />
       </View>
-      <ScrollView>
+      <Scroller>
         <View className="gap-3 px-4 pb-4">{children}</View>
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }

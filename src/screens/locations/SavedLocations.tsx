@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { formatElevation } from '@/astro/elevation';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { SavedLocation } from '@/services/records';
 import { chooseLocation, deleteLocation, useLocationStore } from '@/stores/location.store';
 import { confirmDelete } from '@/stores/notice.store';
+import { useSettingsStore } from '@/stores/settings.store';
 
 import { formatLatLon } from './format-site';
 
@@ -15,6 +17,7 @@ interface LocationRowProps {
 
 function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowProps): ReactElement {
   const inUse = useLocationStore((state) => state.active?.id === id);
+  const unit = useSettingsStore((settings) => settings.elevationUnit);
 
   async function askToDelete(): Promise<void> {
     const message = inUse
@@ -27,7 +30,7 @@ function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowPr
     <ListRow
       testID="saved-location"
       title={name}
-      detail={`${inUse ? 'In use · ' : ''}${formatLatLon(lat, lon)}, ${Math.round(elev_m)}\u00a0m`}
+      detail={`${inUse ? 'In use · ' : ''}${formatLatLon(lat, lon)}, ${formatElevation(elev_m, unit)}`}
       icon={inUse ? 'radiobox-marked' : 'radiobox-blank'}
       selected={inUse}
       onPress={() => chooseLocation(id)}

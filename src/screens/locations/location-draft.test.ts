@@ -34,3 +34,12 @@ test('every wrong field names its cause', () => {
     },
   });
 });
+
+test('feet are stored as metres, and refused in feet', () => {
+  expect(readDraft({ ...DRAFT, elevation: '10000' }, [], 'ft')).toMatchObject({
+    place: { elev_m: 3048 },
+  });
+  expect(readDraft({ ...DRAFT, elevation: '40000' }, [], 'ft')).toEqual({
+    errors: { elevation: 'Must be between -1640 ft and 29527 ft.' },
+  });
+});

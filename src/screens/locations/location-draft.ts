@@ -1,7 +1,8 @@
+import { type ElevationUnit, METERS_PER_UNIT } from '@/astro/elevation';
 import type { Typed } from '@/astro/typed-number';
 import { parseDecimal, parseLatitude, parseLongitude, parseWhole } from '@/astro/typed-number';
 import type { SavedLocation } from '@/services/records';
-import { checked, locationSchema } from '@/services/records';
+import { checked, ELEVATION_RANGE_M, locationSchema, numberBetween } from '@/services/records';
 
 export const EMPTY_DRAFT = { lat: '', lon: '', elevation: '', name: '' };
 
@@ -10,10 +11,14 @@ export type LocationDraft = typeof EMPTY_DRAFT;
 
 export type DraftErrors = Partial<LocationDraft>;
 
-function readElevationM(text: string): Typed {
+function readElevationM(text: string, unit: ElevationUnit): Typed {
   // Whole first, since "1,200" is a mountain and not 1.2 m.
   const whole = parseWhole(text.trim() || '0');
-  return checked('value' in whole ? whole : parseDecimal(text), locationSchema.shape.elev_m);
+  const factor = METERS_PER_UNIT[unit];
+  const { min, max } = ELEVATION_RANGE_M;
+  const range = numberBetween(Math.ceil(min / factor), Math.floor(max / factor), ` ${unit}`);
+  const typed = checked('value' in whole ? whole : parseDecimal(text), range);
+  return 'value' in typed ? { value: typed.value * factor } : typed;
 }
 
 function readName(text: string, saved: readonly SavedLocation[]): Typed<string> {
@@ -33,10 +38,11 @@ const causeOf = (typed: Typed<unknown>): string | undefined =>
 export function readDraft(
   draft: LocationDraft,
   saved: readonly SavedLocation[],
+  unit: ElevationUnit = 'm',
 ): { place: Omit<SavedLocation, 'id'> } | { errors: DraftErrors } {
   const lat = checked(parseLatitude(draft.lat), locationSchema.shape.lat);
   const lon = checked(parseLongitude(draft.lon), locationSchema.shape.lon);
-  const elevation = readElevationM(draft.elevation);
+  const elevation = readElevationM(draft.elevation, unit);
   const name = readName(draft.name, saved);
   if ('value' in lat && 'value' in lon && 'value' in elevation && 'value' in name) {
     return {

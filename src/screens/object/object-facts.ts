@@ -10,10 +10,12 @@ import {
   formatRa,
 } from '@/astro/format-angle';
 import type { SkyFrame } from '@/astro/frames';
+import { isUp } from '@/astro/rise-set';
 import { type AltAz, type RaDec, vectorFromRaDec } from '@/astro/vector';
 import { MESSIER_OBJECTS } from '@/catalog/messier';
 import { knownObject } from '@/catalog/objects';
 import type { SkyObject } from '@/catalog/sky-object';
+import type { Settings } from '@/services/records';
 
 export interface Fact {
   label: string;
@@ -26,7 +28,12 @@ export interface ObjectFacts {
   facts: Fact[];
 }
 
-const raDecText = ({ raDeg, decDeg }: RaDec): string => `${formatRa(raDeg)}\n${formatDec(decDeg)}`;
+type CoordinateUnit = Settings['coordinateUnit'];
+
+const raDecText = ({ raDeg, decDeg }: RaDec, unit: CoordinateUnit): string =>
+  unit === 'decimal'
+    ? `${formatDegrees(raDeg, 4)}\n${formatDegrees(decDeg, 4)}`
+    : `${formatRa(raDeg)}\n${formatDec(decDeg)}`;
 
 /** So that 359.999° reads 0.00°, not 360.00°. */
 const roundedAzDeg = (azDeg: number): number => (Math.round(azDeg * 100) / 100) % 360;
@@ -63,14 +70,18 @@ function constellationFacts(object: SkyObject, j2000: RaDec): Fact[] {
 }
 
 /** What the object sheet lists, for the frame's time and place. */
-export function factsOf(object: SkyObject, frame: SkyFrame): ObjectFacts {
+export function factsOf(
+  object: SkyObject,
+  frame: SkyFrame,
+  unit: CoordinateUnit = 'sexagesimal',
+): ObjectFacts {
   const { j2000, ofDate, horizontal } = placeOf(object.locus, frame);
   return {
-    horizon: horizontal && (horizontal.altDeg >= 0 ? 'above' : 'below'),
+    horizon: horizontal && (isUp(object.locus, frame) ? 'above' : 'below'),
     facts: [
       ...(horizontal ? horizontalFacts(horizontal) : []),
-      { label: 'RA / Dec (J2000)', value: raDecText(j2000) },
-      { label: 'RA / Dec (of date)', value: raDecText(ofDate) },
+      { label: 'RA / Dec (J2000)', value: raDecText(j2000, unit) },
+      { label: 'RA / Dec (of date)', value: raDecText(ofDate, unit) },
       ...appearanceFacts(object, frame),
       ...constellationFacts(object, j2000),
     ],

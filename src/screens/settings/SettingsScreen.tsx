@@ -11,6 +11,8 @@ import { Toggle } from '@/components/Toggle';
 import { LIMIT_MAG_RANGE } from '@/services/records';
 import { changeSettings, useSettingsStore } from '@/stores/settings.store';
 
+import { UnitSettings } from './UnitSettings';
+
 const SKY_PRESETS = [
   { value: 4, label: 'City' },
   { value: 5.5, label: 'Suburb' },
@@ -21,7 +23,7 @@ const SKY_PRESETS = [
 const LENS_TRIM_RANGE = { min: 0.8, max: 1.25 };
 
 interface SettingToggleProps {
-  name: 'atmosphere' | 'twinkle' | 'lines' | 'names';
+  name: 'nightMode' | 'labelsFollowSystem' | 'atmosphere' | 'twinkle' | 'lines' | 'names';
   label: string;
   detail?: string;
 }
@@ -38,6 +40,18 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title="Settings">
+      <Section title="Display">
+        <SettingToggle
+          name="nightMode"
+          label="Night mode"
+          detail="Dim red only, with no camera picture"
+        />
+        <SettingToggle
+          name="labelsFollowSystem"
+          label="Scale sky labels"
+          detail="Follow the system's text size"
+        />
+      </Section>
       <Section title="Sky">
         <SettingToggle name="atmosphere" label="Atmosphere" detail="Daylight, twilight and haze" />
         <SettingToggle name="twinkle" label="Twinkling" detail="Turn off to save battery" />
@@ -63,6 +77,7 @@ export function SettingsScreen(): ReactElement {
           onChange={setLimitMag}
         />
       </Section>
+      <UnitSettings />
       <Section
         title="AR"
         note="Raise it if the real stars lie farther apart than the drawn ones, and lower it if they lie closer."
@@ -74,6 +89,14 @@ export function SettingsScreen(): ReactElement {
           value={lensTrim}
           format={(value) => `${Math.round(value * 100)}%`}
           onChange={(value) => changeSettings({ lensTrim: value })}
+        />
+      </Section>
+      <Section title="Astrophotography">
+        <ListRow icon="telescope" title="Equipment" onPress={() => router.push('/equipment')} />
+        <ListRow
+          icon="view-grid-outline"
+          title="Mosaic plans"
+          onPress={() => router.push('/plans')}
         />
       </Section>
       <Section title="More">

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { ICON_FONT } from '@/components/Icon';
+import { Keypad } from '@/components/Keypad';
 import { Theme } from '@/components/Theme';
 import { FONT_FILES } from '@/components/typography';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -52,7 +53,13 @@ export function AppShell(): ReactElement | null {
             <SkyCanvas />
             <SkyChrome />
           </View>
-          <Slot />
+          <View pointerEvents="box-none" className="absolute inset-0">
+            {/* The route gives up the room that the keys take, so they never hide a field. */}
+            <View pointerEvents="box-none" className="flex-1">
+              <Slot />
+            </View>
+            <Keypad />
+          </View>
           <ConfirmationHost />
         </View>
       </Theme>

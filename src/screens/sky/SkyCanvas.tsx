@@ -49,7 +49,10 @@ export const SkyCanvas = (): ReactElement => {
   const gestures = useMemo(() => skyGestures(session), [session]);
   const pictureView = useRef<SkiaPictureView>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const fontScale = useFontScale();
+  const systemFontScale = useFontScale();
+  const fontScale = useSettingsStore((settings) =>
+    settings.labelsFollowSystem ? systemFontScale : 1,
+  );
   const target = useSkyObject(useSettingsStore((settings) => settings.targetId)) ?? null;
   const selected = useSkyObject(useViewStore((view) => view.selectedId)) ?? null;
 

@@ -12,8 +12,10 @@ import { setTarget } from '@/stores/target.store';
 import { goLive, useSimUtcMs, useTimeStore } from '@/stores/time.store';
 
 import { formatLatLon } from '../locations/format-site';
+import { isApproximate } from '../time/time-picking';
 
 const CLOCK_REFRESH_MS = 5000;
+const PLAYING_REFRESH_MS = 500;
 
 function PlaceChip(): ReactElement {
   const place = useLocationStore(
@@ -34,7 +36,7 @@ function PlaceChip(): ReactElement {
 function TimeChip(): ReactElement {
   const live = useTimeStore((state) => state.live);
   const zone = useSettingsStore((settings) => settings.timeZone);
-  const utcMs = useSimUtcMs(CLOCK_REFRESH_MS);
+  const utcMs = useSimUtcMs(live ? CLOCK_REFRESH_MS : PLAYING_REFRESH_MS);
   const clock = `${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
   if (live) {
     return (
@@ -47,6 +49,7 @@ function TimeChip(): ReactElement {
       />
     );
   }
+  const badge = isApproximate(utcMs) ? 'Not live, approx.' : 'Not live';
   const moment = `${formatDate(utcMs, zone)}, ${clock}`;
   return (
     <Chip
@@ -54,8 +57,8 @@ function TimeChip(): ReactElement {
       icon="restore"
       tone="warning"
       label={moment}
-      badge="Not live"
-      accessibilityLabel={`Not live: ${moment}. Return to now`}
+      badge={badge}
+      accessibilityLabel={`${badge}: ${moment}. Return to now`}
       onPress={goLive}
     />
   );

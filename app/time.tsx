@@ -1,0 +1,1 @@
+export { TimeSheet as default } from '@/screens/time/TimeSheet';

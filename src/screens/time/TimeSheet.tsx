@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { useSettingsStore } from '@/stores/settings.store';
+import { useSimUtcMs, useTimeStore } from '@/stores/time.store';
+
+import { Playback } from './Playback';
+import { isApproximate } from './time-picking';
+import { TimePicker } from './TimePicker';
+import { YearField } from './YearField';
+
+export function TimeSheet(): ReactElement {
+  const zone = useSettingsStore((settings) => settings.timeZone);
+  const live = useTimeStore((state) => state.live);
+  const utcMs = useSimUtcMs(live ? 1000 : 250);
+  const moment = `${formatDate(utcMs, zone)}, ${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
+  return (
+    <Sheet title="Time" subtitle={live ? `Live · ${moment}` : moment}>
+      <TimePicker utcMs={utcMs} zone={zone} />
+      {isApproximate(utcMs) && (
+        <Notice
+          testID="precision-notice"
+          tone="warning"
+          message="Positions are less precise outside 1800–2200, the Moon's most of all."
+        />
+      )}
+      <Playback />
+      <YearField zone={zone} />
+    </Sheet>
+  );
+}
