@@ -50,3 +50,6 @@ export function listedStar(hip: number): NamedStar | null {
   const row = rowsByHip.get(hip);
   return row ? starFromRow(row) : null;
 }
+
+/** Every star that `listedStar` knows, brightest first. */
+export const listedStars = (): NamedStar[] => ROWS.map(starFromRow);

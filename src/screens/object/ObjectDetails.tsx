@@ -7,10 +7,14 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { LocationPrompt } from '@/components/LocationPrompt';
 import { useLocationStore } from '@/stores/location.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import { useSimUtcMs } from '@/stores/time.store';
-import { useViewStore } from '@/stores/view.store';
+import { turnView, useViewStore } from '@/stores/view.store';
 
+import { PlanningActions } from '../planning/PlanningActions';
 import { FactGrid } from './FactGrid';
+import { sentenceOf } from './night-facts';
+import { NightDetails } from './NightDetails';
 import { factsOf } from './object-facts';
 import { TargetButton } from './TargetButton';
 
@@ -22,15 +26,23 @@ interface ObjectDetailsProps {
 
 export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
   const site = useLocationStore((state) => state.site);
-  const { horizon, facts } = factsOf(object, skyFrameAt(useSimUtcMs(REFRESH_MS), site));
+  const frame = skyFrameAt(useSimUtcMs(REFRESH_MS), site);
+  const coordinateUnit = useSettingsStore((settings) => settings.coordinateUnit);
+  const { horizon, facts } = factsOf(object, frame, coordinateUnit);
 
   useEffect(() => {
     useViewStore.setState({ selectedId: object.id });
     return () => useViewStore.setState({ selectedId: null });
   }, [object.id]);
 
+  // The sheet may have opened over the object.
+  useEffect(() => {
+    if (!useSettingsStore.getState().ar) turnView({ locus: object.locus });
+  }, [object.locus]);
+
   return (
     <>
+      <Label>{sentenceOf(object, frame)}</Label>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {horizon && (
           <View className="max-w-full flex-row items-center gap-1.5">
@@ -47,6 +59,8 @@ export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
         <TargetButton object={object} />
       </View>
       <FactGrid facts={facts} />
+      {site && <NightDetails locus={object.locus} site={site} utcMs={frame.utcMs} />}
+      <PlanningActions objectId={object.id} />
       {!site && <LocationPrompt />}
     </>
   );
