@@ -15,35 +15,35 @@ import {
 const PLACE_COLUMNS = ['body', 'ra_j2000', 'dec_j2000', 'ra_date', 'dec_date'];
 const MOON_J2000_TOLERANCE_ARCSEC = 40;
 
-function bodyIn(row: Row): BodyId {
+export function bodyIn(row: Row): BodyId {
   const id = BODY_IDS.find((candidate) => candidate === row.body?.toLowerCase());
   if (!id) throw new Error(`the app has no body "${row.body}"`);
   return id;
 }
 
-function classOf(id: BodyId): [name: string, toleranceArcsec: number] {
+function classOf(id: BodyId): [name: string, tolerance: number] {
   if (id === 'sun') return ['Sun', 5];
   return id === 'moon' ? ['Moon', 20] : ['planets', 30];
 }
 
-function eraOf(year: number): [name: string, toleranceArcsec: number] {
+function eraOf(year: number): [name: string, tolerance: number] {
   if (year >= 1800 && year <= 2200) return ['1800 to 2200', 30];
   if (year >= 1000) return ['1000 to 3000', 5 * 60];
   return year >= -1000 ? ['−1000 to 999', 45 * 60] : ['before −1000', 2.5 * 3600];
 }
 
-function measureRaDec(row: Row, place: Place, name: string, toleranceArcsec: number): Measure[] {
+function measureRaDec(row: Row, place: Place, name: string, tolerance: number): Measure[] {
   const j2000Floor = bodyIn(row) === 'moon' ? MOON_J2000_TOLERANCE_ARCSEC : 0;
   return [
     {
       label: `${name}, J2000`,
-      errorArcsec: arcsecFromRaDec(row, 'j2000', place.j2000),
-      toleranceArcsec: Math.max(toleranceArcsec, j2000Floor),
+      error: arcsecFromRaDec(row, 'j2000', place.j2000),
+      tolerance: Math.max(tolerance, j2000Floor),
     },
     {
       label: `${name}, of date`,
-      errorArcsec: arcsecFromRaDec(row, 'date', place.ofDate),
-      toleranceArcsec,
+      error: arcsecFromRaDec(row, 'date', place.ofDate),
+      tolerance,
     },
   ];
 }
@@ -53,13 +53,13 @@ export const bodiesChecker: Checker = {
   measure(row) {
     const id = bodyIn(row);
     const place = placeOf(id, topocentricFrame(row));
-    const [name, toleranceArcsec] = classOf(id);
+    const [name, tolerance] = classOf(id);
     return [
-      ...measureRaDec(row, place, name, toleranceArcsec),
+      ...measureRaDec(row, place, name, tolerance),
       {
         label: `${name}, alt/az`,
-        errorArcsec: arcsecFromAltAz(row, place.airless!),
-        toleranceArcsec,
+        error: arcsecFromAltAz(row, place.airless!),
+        tolerance,
       },
     ];
   },
@@ -70,8 +70,8 @@ export const farBodiesChecker: Checker = {
   measure(row) {
     const id = bodyIn(row);
     const place = placeOf(id, geocentricFrame(row));
-    const [era, toleranceArcsec] = eraOf(numberIn(row, 'year'));
+    const [era, tolerance] = eraOf(numberIn(row, 'year'));
     const name = `${era}, ${id === 'moon' ? 'Moon' : 'Sun and planets'}`;
-    return measureRaDec(row, place, name, toleranceArcsec);
+    return measureRaDec(row, place, name, tolerance);
   },
 };

@@ -6,6 +6,9 @@ import { parse } from 'csv-parse/sync';
 import { bodiesChecker, farBodiesChecker } from './bodies';
 import type { Checker, Measure, Row } from './checker';
 import { declinationChecker } from './declination';
+import { eclipsesChecker, localEclipsesChecker, phasesChecker } from './events';
+import { mosaicChecker } from './mosaic';
+import { riseSetChecker } from './rise-set';
 import { farStarsChecker, starsChecker } from './stars';
 
 const CHECKERS: readonly Checker[] = [
@@ -13,7 +16,12 @@ const CHECKERS: readonly Checker[] = [
   farStarsChecker,
   bodiesChecker,
   farBodiesChecker,
+  riseSetChecker,
   declinationChecker,
+  phasesChecker,
+  eclipsesChecker,
+  localEclipsesChecker,
+  mosaicChecker,
 ];
 
 export interface FileReport {
@@ -25,7 +33,8 @@ export interface FileReport {
   failures: string[];
 }
 
-export const formatArcsec = (arcsec: number): string => `${Number(arcsec.toFixed(2))}″`;
+export const formatAmount = (amount: number, unit = '″'): string =>
+  `${Number(amount.toFixed(unit ? 2 : 4))}${unit}`;
 
 export const causeOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
@@ -35,12 +44,12 @@ async function checkRows(checker: Checker, rows: Row[], report: FileReport): Pro
   for (const [index, row] of rows.entries()) {
     try {
       for (const measure of await checker.measure(row)) {
-        const { label, errorArcsec, toleranceArcsec } = measure;
-        if (errorArcsec >= (worst.get(label)?.errorArcsec ?? 0)) worst.set(label, measure);
+        const { label, error, tolerance, unit } = measure;
+        if (error >= (worst.get(label)?.error ?? 0)) worst.set(label, measure);
         // Written this way round so that NaN fails.
-        if (errorArcsec <= toleranceArcsec) continue;
+        if (error <= tolerance) continue;
         report.failures.push(
-          `row ${index + 1}: ${label} is ${formatArcsec(errorArcsec)} off, past ${formatArcsec(toleranceArcsec)}`,
+          `row ${index + 1}: ${label} is ${formatAmount(error, unit)} off, past ${formatAmount(tolerance, unit)}`,
         );
       }
     } catch (error) {

@@ -4,8 +4,10 @@ export type Row = Record<string, string | undefined>;
 /** One comparison with the reference. The report keeps the worst of each label. */
 export interface Measure {
   label: string;
-  errorArcsec: number;
-  toleranceArcsec: number;
+  error: number;
+  tolerance: number;
+  /** Printed after both, such as ' s'. Arcseconds when left out. */
+  unit?: string;
 }
 
 /** Checks one kind of reference file, which it knows by its columns. */

@@ -25,8 +25,8 @@ export const declinationChecker: Checker = {
     );
     const compare = (label: string, deg: number) => ({
       label,
-      errorArcsec: Math.abs(wrapDeg(deg - numberIn(row, label) + 180) - 180) * 3600,
-      toleranceArcsec: TOLERANCE_ARCSEC,
+      error: Math.abs(wrapDeg(deg - numberIn(row, label) + 180) - 180) * 3600,
+      tolerance: TOLERANCE_ARCSEC,
     });
     return [
       compare('declination', field.declinationDeg),

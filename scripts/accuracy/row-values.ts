@@ -1,6 +1,7 @@
 import { parseIsoUtc } from '@/astro/civil-time';
 import type { SkyFrame } from '@/astro/frames';
 import { skyFrameAt } from '@/astro/frames';
+import type { Site } from '@/astro/site';
 import { astroTimeAt, J2000_MS, MS_PER_DAY } from '@/astro/time';
 import type { AltAz, RaDec } from '@/astro/vector';
 import { enuFromAltAz, separationDeg, vectorFromRaDec } from '@/astro/vector';
@@ -15,16 +16,21 @@ export function numberIn(row: Row, column: string): number {
   return value;
 }
 
-/** For a row with `utc`, `lat`, `lon` and `elev`. */
-export function topocentricFrame(row: Row): SkyFrame {
-  const utcMs = parseIsoUtc(row.utc ?? '');
-  if (utcMs === null) throw new Error(`utc "${row.utc}" is not an ISO 8601 time`);
-  return skyFrameAt(utcMs, {
-    latDeg: numberIn(row, 'lat'),
-    lonDeg: numberIn(row, 'lon'),
-    elevM: numberIn(row, 'elev'),
-  });
+export function utcMsIn(row: Row, column: string): number {
+  const utcMs = parseIsoUtc(row[column] ?? '');
+  if (utcMs === null) throw new Error(`${column} "${row[column]}" is not an ISO 8601 time`);
+  return utcMs;
 }
+
+export const siteIn = (row: Row): Site => ({
+  latDeg: numberIn(row, 'lat'),
+  lonDeg: numberIn(row, 'lon'),
+  elevM: numberIn(row, 'elev'),
+});
+
+/** For a row with `utc`, `lat`, `lon` and `elev`. */
+export const topocentricFrame = (row: Row): SkyFrame =>
+  skyFrameAt(utcMsIn(row, 'utc'), siteIn(row));
 
 /** For a row with `jd_tt`. Undoes the app's ΔT, so that its uncertainty is not measured. */
 export function geocentricFrame(row: Row): SkyFrame {

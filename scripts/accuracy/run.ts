@@ -1,7 +1,7 @@
 import { join, resolve } from 'node:path';
 
 import type { FileReport } from './check-folder';
-import { causeOf, checkFolder, formatArcsec } from './check-folder';
+import { causeOf, checkFolder, formatAmount } from './check-folder';
 
 const FIXTURES = join(__dirname, '../../test/fixtures/reference');
 
@@ -11,9 +11,9 @@ function print({ name, checked, rowCount, worst, failures }: FileReport): void {
     return;
   }
   console.log(`${name}: ${failures.length > 0 ? 'FAILED' : 'ok'}, ${rowCount} rows`);
-  for (const { label, errorArcsec, toleranceArcsec } of worst) {
-    const error = formatArcsec(errorArcsec).padStart(9);
-    console.log(`  ${label.padEnd(42)} worst ${error}  of ${formatArcsec(toleranceArcsec)}`);
+  for (const { label, error, tolerance, unit } of worst) {
+    const amount = formatAmount(error, unit).padStart(9);
+    console.log(`  ${label.padEnd(42)} worst ${amount}  of ${formatAmount(tolerance, unit)}`);
   }
   for (const failure of failures) console.log(`  FAILED ${failure}`);
 }

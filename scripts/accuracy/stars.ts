@@ -29,7 +29,7 @@ const STAR_COLUMNS = [
 ];
 const TOLERANCE_ARCSEC = 2;
 
-const locusIn = (row: Row): FixedLocus => ({
+export const locusIn = (row: Row): FixedLocus => ({
   raDeg: numberIn(row, 'ra_j2000'),
   decDeg: numberIn(row, 'dec_j2000'),
   pmRaMasPerYr: row.pm_ra_mas ? numberIn(row, 'pm_ra_mas') : 0,
@@ -61,10 +61,10 @@ function measureNear(row: Row, locus: FixedLocus, source: string): Measure[] {
     moved: arcsecFromRaDec(row, 'moved', j2000),
     'of date': arcsecFromRaDec(row, 'date', ofDate),
     'alt/az': arcsecFromAltAz(row, airless!),
-  }).map(([name, errorArcsec]) => ({
+  }).map(([name, error]) => ({
     label: `${source}, ${name}`,
-    errorArcsec,
-    toleranceArcsec: TOLERANCE_ARCSEC,
+    error,
+    tolerance: TOLERANCE_ARCSEC,
   }));
 }
 
@@ -76,10 +76,10 @@ function measureFar(row: Row, locus: FixedLocus, source: string): Measure[] {
   return Object.entries({
     moved: arcsecFromRaDec(row, 'moved', raDecFromVector(moved)),
     'mean of date': arcsecFromRaDec(row, 'mean_date', raDecFromVector(mean)),
-  }).map(([name, errorArcsec]) => ({
+  }).map(([name, error]) => ({
     label: `${source}, ${early ? 'before' : 'from'} −1000, ${name}`,
-    errorArcsec,
-    toleranceArcsec: early ? 60 : 5,
+    error,
+    tolerance: early ? 60 : 5,
   }));
 }
 

@@ -1,4 +1,5 @@
 import { buildAssetModules } from './asset-modules';
+import { buildEclipses } from './eclipses';
 import { buildPictures } from './pictures/build';
 import { buildStars } from './stars';
 import { buildTables } from './tables';
@@ -6,6 +7,7 @@ import { buildTables } from './tables';
 const STEPS: Record<string, () => void | Promise<void>> = {
   stars: buildStars,
   tables: buildTables,
+  eclipses: buildEclipses,
   pictures: buildPictures,
 };
 

@@ -43,7 +43,7 @@ const MOON_ARCSEC_PER_DAY = 47_435;
  * its Moon runs ahead, by 1.4° in −3000. The square term is half that difference; the other two
  * are tuned to DE431. Shifting the time moves the Moon along its orbit.
  */
-function lunarTheoryTime(time: AstroTime): AstroTime {
+export function lunarTheoryTime(time: AstroTime): AstroTime {
   const centuries = time.tt / (100 * DAYS_PER_YEAR);
   const arcsec = centuries * (1.3 + centuries * (-1.68 + centuries * 0.007));
   return time.AddDays(arcsec / MOON_ARCSEC_PER_DAY);

@@ -42,6 +42,14 @@ const DATA_CREDITS: Credit[] = [
     url: 'https://github.com/mattiaverga/OpenNGC',
   },
   {
+    section: 'Catalogs',
+    title: 'Meteor showers',
+    credit: 'After the working list of the International Meteor Organization (IMO)',
+    licence: 'published values',
+    note: 'Rates and activity dates are approximate.',
+    url: 'https://www.imo.net',
+  },
+  {
     section: 'Models and type',
     title: 'Sun, Moon and planets',
     credit: 'Astronomy Engine, © 2019-2023 Don Cross',

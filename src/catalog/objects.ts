@@ -3,6 +3,7 @@ import { BODY_IDS, type BodyId } from '@/astro/locus';
 import { CONSTELLATIONS } from './constellations';
 import { MESSIER_OBJECTS } from './messier';
 import { listedStar } from './named-stars';
+import { RADIANTS } from './radiants';
 import type { SkyObject } from './sky-object';
 
 export type StarNumber = { hip: number } | { tyc: [number, number, number] };
@@ -27,10 +28,9 @@ function bodyObject(id: BodyId): SkyObject {
 const keyOf = (id: string): string => id.replace(/\s/g, '').toLowerCase();
 
 const OBJECTS_BY_KEY = new Map(
-  [...BODY_IDS.map(bodyObject), ...MESSIER_OBJECTS, ...CONSTELLATIONS].map((object) => [
-    keyOf(object.id),
-    object,
-  ]),
+  [...BODY_IDS.map(bodyObject), ...MESSIER_OBJECTS, ...CONSTELLATIONS, ...RADIANTS].map(
+    (object) => [keyOf(object.id), object],
+  ),
 );
 
 /** The catalog number in an id such as HIP32349 or TYC5949-2777-1. */
@@ -42,7 +42,7 @@ export function starNumberIn(id: string): StarNumber | null {
     : { tyc: [Number(match[2]), Number(match[3]), Number(match[4])] };
 }
 
-/** Finds what needs no file: bodies, Messier objects, constellations and listed stars. */
+/** Finds what needs no file: bodies, Messier objects, constellations, radiants and listed stars. */
 export function knownObject(id: string): SkyObject | null {
   const number = starNumberIn(id);
   if (number) return 'hip' in number ? listedStar(number.hip) : null;

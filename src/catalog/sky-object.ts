@@ -1,6 +1,7 @@
 import type { Locus } from '@/astro/locus';
 
-export type SkyObjectKind = 'star' | 'messier' | 'sun' | 'moon' | 'planet' | 'constellation';
+export type SkyObjectKind =
+  'star' | 'messier' | 'sun' | 'moon' | 'planet' | 'constellation' | 'radiant';
 
 /** Anything that can be tapped, opened or set as the target. */
 export interface SkyObject {
@@ -14,7 +15,7 @@ export interface SkyObject {
   /** Plain words that read well inside a sentence: planet, globular cluster. */
   typeLabel: string;
   locus: Locus;
-  /** Null for constellations, and for the Sun, Moon and planets, whose values come from `bodyAt`. */
+  /** Null for constellations, radiants, and the Sun, Moon and planets, whose values come from `bodyAt`. */
   vmag: number | null;
   sizeArcmin: number | null;
 }
