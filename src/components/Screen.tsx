@@ -12,11 +12,12 @@ import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
   title: string;
+  onBack?: () => void;
   children: ReactNode;
 }
 
 /** A scrolling page that hides the sky, which rests meanwhile. */
-export function Screen({ title, children }: ScreenProps): ReactElement {
+export function Screen({ title, onBack = goBack, children }: ScreenProps): ReactElement {
   useEffect(() => {
     useViewStore.setState({ covered: true });
     return () => useViewStore.setState({ covered: false });
@@ -27,7 +28,7 @@ export function Screen({ title, children }: ScreenProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <SafeAreaView style={{ flex: 1 }}>
           <View className="w-full max-w-[640px] flex-row items-center gap-1 self-center px-1 py-1.5">
-            <IconButton icon="arrow-left" label="Back" onPress={goBack} />
+            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
             <Label role="heading" variant="title" className="flex-1">
               {title}
             </Label>

@@ -1,3 +1,4 @@
+import { type Equipment, type MosaicPlan, planningSchema } from './planning-records';
 import type { SavedLocation, Settings } from './records';
 import { DEFAULT_SETTINGS, locationSchema, settingsSchema } from './records';
 import type { KeyValueStore, StorageFault } from './stored-document';
@@ -20,9 +21,19 @@ export interface AppStorage {
     fault(): Promise<StorageFault | null>;
   };
   locations: Collection<SavedLocation>;
+  /** Removing a setup removes its plans in the same write. */
+  equipment: Collection<Equipment>;
+  plans: Collection<MosaicPlan>;
 }
 
-function collectionOf<T extends { id: string }>(document: StoredDocument<T[]>): Collection<T> {
+/** A document that is a list, or one list within a document. */
+interface StoredList<T> {
+  read(): Promise<T[]>;
+  update(change: (previous: T[]) => T[]): Promise<unknown>;
+  fault(): Promise<StorageFault | null>;
+}
+
+function collectionOf<T extends { id: string }>(document: StoredList<T>): Collection<T> {
   return {
     list: () => document.read(),
     get: async (id) => (await document.read()).find((item) => item.id === id) ?? null,
@@ -47,7 +58,27 @@ export function createStorage(store: KeyValueStore): AppStorage {
     settingsSchema,
     DEFAULT_SETTINGS,
   );
+  const planning = new StoredDocument(store, 'star-chart/planning', planningSchema, {
+    equipment: [],
+    plans: [],
+  });
   return {
+    equipment: collectionOf<Equipment>({
+      read: async () => (await planning.read()).equipment,
+      update: (change) =>
+        planning.update((previous) => {
+          const equipment = change(previous.equipment);
+          const ids = new Set(equipment.map(({ id }) => id));
+          return { equipment, plans: previous.plans.filter((plan) => ids.has(plan.equipment_id)) };
+        }),
+      fault: () => planning.fault(),
+    }),
+    plans: collectionOf<MosaicPlan>({
+      read: async () => (await planning.read()).plans,
+      update: (change) =>
+        planning.update((previous) => ({ ...previous, plans: change(previous.plans) })),
+      fault: () => planning.fault(),
+    }),
     settings: {
       get: () => settings.read(),
       save: (patch) => settings.update((previous) => ({ ...previous, ...patch })),

@@ -2,6 +2,7 @@ import { storage } from '@/services/storage.service';
 
 import { loadLocations } from './location.store';
 import { showToast } from './notice.store';
+import { loadPlanning } from './planning.store';
 import { loadSettings } from './settings.store';
 
 const FAULTS = {
@@ -21,5 +22,6 @@ export async function loadStoredData(): Promise<void> {
   await Promise.all([
     loadAndReport('settings', loadSettings),
     loadAndReport('locations', loadLocations),
+    loadAndReport('plans', loadPlanning),
   ]);
 }

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Screen } from '@/components/Screen';
+import { mosaicPlanSchema } from '@/services/planning-records';
+import { checked } from '@/services/records';
+import { showToast } from '@/stores/notice.store';
+import { savePlan, usePlanningStore } from '@/stores/planning.store';
+
+import type { DraftProps } from './FrameControls';
+
+interface SavePlanScreenProps extends Omit<DraftProps, 'setup'> {
+  onDone: () => void;
+}
+
+/** A page of its own, since the keyboard would cover the sheet. */
+export function SavePlanScreen({ draft, onChange, onDone }: SavePlanScreenProps): ReactElement {
+  const saved = usePlanningStore((state) => state.plans.find(({ id }) => id === draft.id));
+  const [saving, setSaving] = useState(false);
+  const name = checked({ value: draft.name }, mosaicPlanSchema.shape.name);
+
+  async function save(replacedId?: string): Promise<void> {
+    if (saving || 'cause' in name) return;
+    setSaving(true);
+    const id = await savePlan(draft, replacedId);
+    setSaving(false);
+    if (!id) return;
+    onChange({ id, name: name.value });
+    showToast(`Saved ${name.value}.`);
+    onDone();
+  }
+
+  return (
+    <Screen title="Save plan" onBack={onDone}>
+      <Field
+        label="Name"
+        value={draft.name}
+        error={'cause' in name ? name.cause : null}
+        onChangeText={(text) => onChange({ name: text })}
+        onSubmitEditing={() => save(saved?.id)}
+      />
+      <Button
+        label={saved ? `Replace ${saved.name}` : 'Save'}
+        disabled={saving}
+        onPress={() => save(saved?.id)}
+      />
+      {saved && (
+        <Button
+          label="Save as a new plan"
+          variant="secondary"
+          disabled={saving}
+          onPress={() => save()}
+        />
+      )}
+    </Screen>
+  );
+}
