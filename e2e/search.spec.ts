@@ -9,6 +9,7 @@ test('a tap on M31 makes it the target and turns the view', async ({ page }) => 
   await expect(page.getByRole('heading', { name: 'Best to see now' })).toBeVisible();
   await page.getByLabel('Name or catalog id').fill('m 31');
   const row = page.getByTestId('search-result');
+  await expect(row).toHaveCount(1);
   await expect(row).toHaveText(/^M31Andromeda Galaxy · Spiral galaxy · mag.3\.\dUp now/);
   await expect(row.getByTestId('altitude-curve')).toBeVisible();
   await row.click();
@@ -21,7 +22,7 @@ test('Tycho ids are found, and a miss says so', async ({ page }) => {
   const field = page.getByLabel('Name or catalog id');
   for (const miss of ['zzzz', 'TYC 99999 1 1', 'hip 0']) {
     await field.fill('TYC 5949 2777 1');
-    await expect(page.getByTestId('search-result')).toHaveText(/^Sirius.*Below the horizon/);
+    await expect(page.getByTestId('search-result')).toHaveText([/^Sirius.*Below the horizon/]);
     await field.fill(miss);
     await expect(page.getByText('No objects found')).toBeVisible();
   }

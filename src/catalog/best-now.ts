@@ -1,6 +1,6 @@
 import { bodyAt } from '@/astro/bodies';
 import type { SkyFrame } from '@/astro/frames';
-import { BODY_IDS } from '@/astro/locus';
+import type { BodyId } from '@/astro/locus';
 import { altitudesDeg } from '@/astro/night';
 
 import { CONSTELLATIONS } from './constellations';
@@ -11,6 +11,7 @@ import type { SkyObject } from './sky-object';
 
 /** Tuned: how much brighter than the limit an object must be to be easy to find. */
 const EASY_MARGIN_MAG = 0.5;
+const BRIGHT_PLANETS: readonly BodyId[] = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'];
 const THINNEST_VISIBLE_MOON = 0.02;
 
 export const magnitudeAt = (object: SkyObject, frame: SkyFrame): number | null =>
@@ -39,7 +40,7 @@ export function bestToSee(frame: SkyFrame, limitMag: number): SkyObject[] {
       .slice(0, count);
 
   const moonShows = bodyAt('moon', frame).illuminatedFraction >= THINNEST_VISIBLE_MOON;
-  const bodies = BODY_IDS.filter((id) => id !== 'sun' && (id !== 'moon' || moonShows));
+  const bodies = moonShows ? ['moon', ...BRIGHT_PLANETS] : BRIGHT_PLANETS;
   const wellKnown = CONSTELLATIONS.filter(({ rank }) => rank === 1);
   return [
     ...pick(

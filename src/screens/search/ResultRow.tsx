@@ -11,8 +11,12 @@ import type { SkyObject } from '@/catalog/sky-object';
 import { AltitudeCurve } from '@/components/AltitudeCurve';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
+import { useFontScale } from '@/components/use-font-scale';
 
 import { subtitleOf } from '../object/object-facts';
+
+/** Above this text size, the curve goes under the text. */
+const SIDE_BY_SIDE_MAX_SCALE = 1.3;
 
 interface ResultRowProps {
   object: SkyObject;
@@ -25,6 +29,7 @@ export const ResultRow = memo(function ResultRow({
   frame,
   onChoose,
 }: ResultRowProps): ReactElement {
+  const stacked = useFontScale() > SIDE_BY_SIDE_MAX_SCALE;
   const vmag = magnitudeAt(object, frame);
   const { horizontal } = placeOf(object.locus, frame);
   const up = horizontal && isUp(object.locus, frame);
@@ -32,9 +37,9 @@ export const ResultRow = memo(function ResultRow({
     <Touchable
       testID="search-result"
       onPress={() => onChoose(object)}
-      className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-control bg-panel px-4 py-3"
+      className={`gap-3 rounded-control bg-panel px-4 py-3 ${stacked ? '' : 'flex-row items-center'}`}
     >
-      <View className="min-w-[140px] flex-1">
+      <View className={stacked ? '' : 'flex-1'}>
         <Label variant="heading">{object.name}</Label>
         <Label variant="caption" tone="muted">
           {subtitleOf(object)}
@@ -49,7 +54,7 @@ export const ResultRow = memo(function ResultRow({
         )}
       </View>
       {frame.site && (
-        <View className="w-[96px]">
+        <View className={stacked ? '' : 'w-[96px]'}>
           <AltitudeCurve
             locus={object.locus}
             night={nightAt(frame.utcMs, frame.site)}
