@@ -105,7 +105,7 @@ for (const [hemisphere, site, side] of [
 test('acceptance check 11: sky labels grow with the system font size', async ({ page }) => {
   const isDeepSkyInk = (r, g, b) => g > 130 && g > r + 25 && g > b;
   const normal = countPixels(
-    await openSky(page, 'time=2027-01-01T00:00:00Z&target=M44&fov=14&lines=0'),
+    await openSky(page, 'lat=48&lon=11&time=2027-01-01T00:00:00Z&target=M44&fov=14&lines=0'),
     isDeepSkyInk,
   );
   await setFontScale(page, 2);

@@ -54,7 +54,17 @@ export const normalize = (v: Vec3): Vec3 => scale(v, 1 / length(v));
 export const separationDeg = (a: Vec3, b: Vec3): number =>
   Math.atan2(length(cross(a, b)), dot(a, b)) * DEG_PER_RAD;
 
-export const rotate = (m: Mat3, v: Vec3): Vec3 => [dot(m[0], v), dot(m[1], v), dot(m[2], v)];
+// Written out, because calls are dear on an interpreter and this runs hundreds of times a frame.
+export function rotate(m: Mat3, v: Vec3): Vec3 {
+  const x = v[0];
+  const y = v[1];
+  const z = v[2];
+  return [
+    m[0][0] * x + m[0][1] * y + m[0][2] * z,
+    m[1][0] * x + m[1][1] * y + m[1][2] * z,
+    m[2][0] * x + m[2][1] * y + m[2][2] * z,
+  ];
+}
 
 /** Applies the inverse of a rotation. */
 export const rotateBack = (m: Mat3, v: Vec3): Vec3 => [

@@ -1,5 +1,13 @@
 import type { Mat3, Vec3 } from '@/astro/vector';
-import { cross, DEG_PER_RAD, dot, enuFromAltAz, RAD_PER_DEG, rotateBack } from '@/astro/vector';
+import {
+  cross,
+  DEG_PER_RAD,
+  dot,
+  enuFromAltAz,
+  RAD_PER_DEG,
+  rotate,
+  rotateBack,
+} from '@/astro/vector';
 
 import { ramp } from './ramp';
 import type { ScreenPoint } from './scene';
@@ -63,11 +71,11 @@ export function levelViewFromEnu(altDeg: number, azDeg: number): Mat3 {
 
 /** The screen place as (x w, y w, w); w is not positive behind the viewer. */
 export function projectHomogeneous(camera: Camera, enu: Vec3): Vec3 {
-  const view = camera.viewFromEnu;
-  const w = (camera.bend + dot(view[2], enu)) / (1 + camera.bend);
+  const view = rotate(camera.viewFromEnu, enu);
+  const w = (camera.bend + view[2]) / (1 + camera.bend);
   return [
-    camera.center.x * w + camera.focalPt * dot(view[0], enu),
-    camera.center.y * w - camera.focalPt * dot(view[1], enu),
+    camera.center.x * w + camera.focalPt * view[0],
+    camera.center.y * w - camera.focalPt * view[1],
     w,
   ];
 }
@@ -101,9 +109,9 @@ export const isOnScreen = (camera: Camera, point: ScreenPoint, marginPt = 0): bo
  */
 export function screenFromUnitSquare(p00: Vec3, p10: Vec3, p11: Vec3, p01: Vec3): number[] {
   const normal = cross(p10, p01);
-  const origin = -dot(p11, normal) / dot(p00, normal);
-  const across = dot(p00, cross(p11, p01)) / dot(p00, normal) / origin;
-  const down = dot(p00, cross(p10, p11)) / dot(p00, normal) / origin;
+  const origin = -dot(p11, normal);
+  const across = dot(p00, cross(p11, p01)) / origin;
+  const down = dot(p00, cross(p10, p11)) / origin;
   const matrix: number[] = [];
   for (let row = 0; row < 3; row++) {
     matrix.push(across * p10[row]! - p00[row]!, down * p01[row]! - p00[row]!, p00[row]!);

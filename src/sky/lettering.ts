@@ -5,7 +5,7 @@ import type { AssetReader } from '@/catalog/asset-reader';
 import type { Rgb, Scene, ScreenRect } from './scene';
 import { colorOf } from './skia-tools';
 import type { FileEvents } from './textures';
-import type { SkiaApi } from './view';
+import type { SkiaApi, View } from './view';
 
 const FONT_PATH = 'fonts/Inter_400Regular.ttf';
 const MAX_FONT_SCALE = 2.5;
@@ -75,12 +75,13 @@ export class Lettering {
     at: ScreenRect,
     color: Rgb,
     opacity: number,
-    scene: Scene,
+    { scene, lighting }: View,
   ): void {
     const baseline = at.y + box.height * BASELINE;
-    if (scene.lensFocalPt !== null) {
-      // A dark plate keeps text readable over a bright camera picture.
-      this.paint.setColor(colorOf(scene.palette.outline, 0.55 * opacity));
+    const plate = scene.lensFocalPt === null ? Math.max(lighting.day, 0.6 * lighting.afterglow) : 1;
+    if (plate > 0.05) {
+      // A dark plate keeps text readable on a bright sky or camera picture.
+      this.paint.setColor(colorOf(scene.palette.outline, 0.55 * plate * opacity));
       canvas.drawRRect(
         { rect: { x: at.x - 3, y: at.y, width: at.width + 6, height: at.height }, rx: 4, ry: 4 },
         this.paint,

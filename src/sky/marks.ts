@@ -71,6 +71,7 @@ function candidatesNear(view: View, radiusRad: number): Candidate[] {
 
   for (const star of namedStars()) {
     if (star.vmag > faintestMag) break;
+    if (!star.properName && view.camera.fovDeg > 1.5 * BAYER_FOV_DEG) continue;
     if (Math.abs(star.locus.decDeg - centerDecDeg) > reachDeg) continue;
     add(movedEqj(star.locus, years), (now, point) => {
       const text = star.properName ?? (now.camera.fovDeg < BAYER_FOV_DEG ? star.bayer : null);
@@ -90,6 +91,7 @@ function candidatesNear(view: View, radiusRad: number): Candidate[] {
     });
   }
   for (const messier of MESSIER_OBJECTS) {
+    if (messier.vmag > view.fadeOutMag) continue;
     add(movedEqj(messier.locus, years), (now, point) => {
       const opacity = ramp(
         now.fadeOutMag - messier.vmag,
@@ -156,6 +158,7 @@ export class MarkFinder {
       view.radiusRad > 1.1 * last.radiusRad ||
       view.radiusRad < 0.7 * last.radiusRad ||
       faintestNamedMag(view) > faintestNamedMag(last) + 0.4 ||
+      view.fadeOutMag > last.fadeOutMag + 0.4 ||
       Math.abs(view.frame.yearsSinceJ2000 - last.frame.yearsSinceJ2000) > 1
     ) {
       this.searched = view;
@@ -163,7 +166,9 @@ export class MarkFinder {
     }
 
     const marks: Mark[] = [];
+    const minCos = Math.cos(1.1 * view.radiusRad);
     for (const { eqj, markAt } of this.candidates) {
+      if (dot(eqj, view.centerEqj) < minCos) continue;
       const enu = apparentEnuFromEqj(view.frame, eqj);
       const point = groundHides && enu[2] < 0 ? null : project(view.camera, enu);
       const mark = point && isOnScreen(view.camera, point) && markAt(view, point);
@@ -181,7 +186,7 @@ export class MarkFinder {
         ink: 'bodyName',
         sizePt: 13,
         point,
-        radiusPt: radiusPt + 1,
+        radiusPt: id === 'sun' ? 1.6 * radiusPt : radiusPt + 1,
         rank: state.vmag - 2,
         opacity: 0.95,
       });

@@ -1,6 +1,6 @@
 import { apparentEnuFromEqj } from '@/astro/apparent';
 import type { Vec3 } from '@/astro/vector';
-import { clamp, dot, RAD_PER_DEG, separationDeg } from '@/astro/vector';
+import { clamp, dot, RAD_PER_DEG, rotate, separationDeg } from '@/astro/vector';
 import type { Cell, CellBounds } from '@/catalog/cube-grid';
 import {
   cellBounds,
@@ -77,11 +77,10 @@ export function patchesNear(centerEqj: Vec3, radiusRad: number, level: number): 
 
 /** Where a direction, of any length, lies in the patch's unit square. */
 export function patchPoint({ cell, bounds }: Patch, eqj: Vec3): ScreenPoint {
-  const axes = FACE_FROM_EQJ[cell.face]!;
-  const depth = dot(axes[2], eqj);
+  const onFace = rotate(FACE_FROM_EQJ[cell.face]!, eqj);
   return {
-    x: (dot(axes[0], eqj) / depth - bounds.aMin) / (bounds.aMax - bounds.aMin),
-    y: (dot(axes[1], eqj) / depth - bounds.bMin) / (bounds.bMax - bounds.bMin),
+    x: (onFace[0] / onFace[2] - bounds.aMin) / (bounds.aMax - bounds.aMin),
+    y: (onFace[1] / onFace[2] - bounds.bMin) / (bounds.bMax - bounds.bMin),
   };
 }
 

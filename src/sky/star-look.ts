@@ -23,7 +23,7 @@ export function fadeOutMag(fovDeg: number, nakedEyeLimitMag: number): number {
 
 /** Deep fields span more magnitudes, so each one counts for less. */
 export const contrastAt = (fovDeg: number): number =>
-  mix(1, 0.66, ramp(Math.log2(60 / fovDeg), 0, 6));
+  mix(1, 0.86, ramp(Math.log2(60 / fovDeg), 0, 6));
 
 /** `excessMag` is how much brighter than the fade-out a star is, times the contrast. */
 export const starRadiusPt = (excessMag: number): number =>

@@ -35,11 +35,11 @@ float3 glowOfAir(float3 ray, float height) {
   float fromSun = distance(ray, sun);
   float sunward = 0.5 + 0.5 * dot(normalize(ray.xy + 1e-6), normalize(sun.xy + 1e-6));
   glow += light.y * (1 - light.x) * mix(float3(0.05, 0.11, 0.27), float3(0.13, 0.22, 0.38), low * (0.4 + 0.6 * sunward));
-  float3 noon = mix(float3(0.13, 0.33, 0.7), float3(0.62, 0.74, 0.82), exp(-3.6 * height));
+  float3 noon = mix(float3(0.16, 0.34, 0.64), float3(0.62, 0.74, 0.82), exp(-3.6 * height));
   noon += float3(0.5, 0.42, 0.27) * (0.55 * exp(-3.2 * fromSun) + 0.6 * exp(-22 * fromSun));
   glow += light.x * noon * mix(float3(1), float3(0.9, 0.62, 0.45), light.z * low);
   float near = sunward * sunward * sunward;
-  float3 warm = float3(0.8, 0.22, 0.02) * exp(-11 * height) + float3(0.36, 0.27, 0.08) * exp(-4.5 * height) * smoothstep(-0.08, 0.1, height);
+  float3 warm = float3(0.62, 0.2, -0.2) * exp(-11 * height) + float3(0.36, 0.27, 0.02) * exp(-4.5 * height) * smoothstep(-0.08, 0.1, height);
   glow += light.z * (warm * (0.08 + 0.92 * near) + float3(0.15, 0.05, 0.06) * (1 - sunward) * exp(-70 * (height - 0.13) * (height - 0.13)));
   glow += light.w * float3(0.62, 0.3, 0.08) * exp(-13 * height);
   return glow;

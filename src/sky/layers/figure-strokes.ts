@@ -1,6 +1,6 @@
 import { movedEqj } from '@/astro/apparent';
 import type { Vec3 } from '@/astro/vector';
-import { addScaled, dot, normalize, vectorFromRaDec } from '@/astro/vector';
+import { addScaled, dot, length, normalize, vectorFromRaDec } from '@/astro/vector';
 import { boundaryOf, CONSTELLATIONS } from '@/catalog/constellations';
 import { FACE_FROM_EQJ } from '@/catalog/cube-grid';
 
@@ -12,7 +12,16 @@ export interface Stroke {
   toEqj: Vec3;
   /** Of the star at `fromEqj`; null on a boundary. */
   starMag: number | null;
+  /** Every point of the stroke is this near `fromEqj`, as a chord. */
+  chord: number;
 }
+
+const strokeOf = (fromEqj: Vec3, toEqj: Vec3, starMag: number | null): Stroke => ({
+  fromEqj,
+  toEqj,
+  starMag,
+  chord: length(addScaled(toEqj, fromEqj, -1)),
+});
 
 interface Figure {
   epochYears: number;
@@ -30,30 +39,31 @@ function figureAt(index: number, epochYears: number): Figure {
   const strokes =
     kept?.strokes.filter((stroke) => stroke.starMag === null) ??
     boundaryOf(id).flatMap((loop) =>
-      loop.map((fromEqj, i): Stroke => ({
-        fromEqj,
-        toEqj: loop[(i + 1) % loop.length]!,
-        starMag: null,
-      })),
+      loop.map((fromEqj, i) => strokeOf(fromEqj, loop[(i + 1) % loop.length]!, null)),
     );
   for (const [first, second] of lines) {
     const firstEqj = movedEqj(first.locus, epochYears);
     const secondEqj = movedEqj(second.locus, epochYears);
     const toEqj = normalize(addScaled(firstEqj, secondEqj, 1));
-    strokes.push(
-      { fromEqj: firstEqj, toEqj, starMag: first.vmag },
-      { fromEqj: secondEqj, toEqj, starMag: second.vmag },
-    );
+    strokes.push(strokeOf(firstEqj, toEqj, first.vmag), strokeOf(secondEqj, toEqj, second.vmag));
   }
   const centerEqj = vectorFromRaDec(labelPlaces[0]!.raDeg, labelPlaces[0]!.decDeg);
   const radiusRad = Math.acos(Math.min(...strokes.map((stroke) => dot(stroke.fromEqj, centerEqj))));
   return (figures[index] = { epochYears, strokes, centerEqj, radiusRad });
 }
 
-/** A constellation's strokes, or none when it is far from the patch. */
+/** Those of a constellation's strokes that may cross a patch. */
 export function strokesNear(patch: Patch, figureIndex: number, yearsSinceJ2000: number): Stroke[] {
   const { centerEqj, radiusRad, strokes } = figureAt(figureIndex, Math.round(yearsSinceJ2000));
-  return dot(centerEqj, patch.centerEqj) > Math.cos(radiusRad + patch.radiusRad) ? strokes : [];
+  if (dot(centerEqj, patch.centerEqj) < Math.cos(radiusRad + patch.radiusRad)) return [];
+  const [x, y, z] = patch.centerEqj;
+  const near: Stroke[] = [];
+  for (let i = 0; i < strokes.length; i++) {
+    const from = strokes[i]!.fromEqj;
+    const reach = strokes[i]!.chord + patch.radiusRad;
+    if (2 - 2 * (from[0] * x + from[1] * y + from[2] * z) < reach * reach) near.push(strokes[i]!);
+  }
+  return near;
 }
 
 /** The ends of the part of a stroke inside a patch (Liang–Barsky on its four edge planes). */

@@ -2,7 +2,7 @@ import type { PointMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { apparentEnuFromEqj } from '@/astro/apparent';
 import type { Vec3 } from '@/astro/vector';
-import { addScaled, clamp, dot, normalize, separationDeg } from '@/astro/vector';
+import { addScaled, clamp, dot, normalize, RAD_PER_DEG, separationDeg } from '@/astro/vector';
 
 import { isOnScreen, project } from '../camera';
 import type { Lettering } from '../lettering';
@@ -42,7 +42,8 @@ export class Frames {
       panels.length > 9 ? 6 : 32,
     );
     const numbered =
-      panels.length > 1 && (Math.min(...edgesDeg) / 57.3) * camera.focalPt > MIN_NUMBERED_PANEL_PT;
+      panels.length > 1 &&
+      Math.min(...edgesDeg) * RAD_PER_DEG * camera.focalPt > MIN_NUMBERED_PANEL_PT;
     let topEqj = first[0];
 
     panels.forEach(({ cornersEqj, centerEqj: panelCenterEqj }, index) => {
@@ -70,7 +71,7 @@ export class Frames {
         { x: point.x - width / 2, y: point.y - height / 2, width, height },
         scene.palette.marker,
         1,
-        scene,
+        view,
       );
     });
 

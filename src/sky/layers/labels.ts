@@ -75,7 +75,7 @@ export class Labels {
         rect,
         scene.palette[mark.ink],
         opacity * mark.opacity,
-        scene,
+        view,
       );
     }
     this.opacities = opacities;

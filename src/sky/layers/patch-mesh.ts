@@ -63,7 +63,8 @@ export interface PatchMesh {
 /** A triangle round the unit circle. */
 const CORNER_EAST = [0, -Math.sqrt(3), Math.sqrt(3)];
 const CORNER_NORTH = [2, -1, -1];
-const STARS_PER_STEP = 48;
+const STARS_PER_STEP = 24;
+const sectorNorths = new Array<Vec3 | undefined>(64 * 32);
 
 /** Builds a patch's stars and lines into one mesh, in steps. A yielded promise is a file read. */
 export function* buildPatchMesh(
@@ -86,7 +87,10 @@ export function* buildPatchMesh(
     const column = Math.floor(raDeg / SECTOR_DEG);
     const row = Math.min(31, Math.floor((decDeg + 90) / SECTOR_DEG));
     // The sprite's axes are those of its sector, which the shader can work out again.
-    const north = eastNorthAt((column + 0.5) * SECTOR_DEG, (row + 0.5) * SECTOR_DEG - 90)[1];
+    const north = (sectorNorths[column * 32 + row] ??= eastNorthAt(
+      (column + 0.5) * SECTOR_DEG,
+      (row + 0.5) * SECTOR_DEG - 90,
+    )[1]);
     const spriteEast = normalize(cross(north, eqj));
     const spriteNorth = cross(eqj, spriteEast);
     const excessMag = (cut.fadeOutMag - MIN_MAG - magCode / MAG_STEPS) * cut.contrast;
@@ -120,7 +124,8 @@ export function* buildPatchMesh(
         stroke.starMag === null
           ? BOUNDARY_CODE
           : clamp(Math.round((stroke.starMag - MIN_MAG) * 4), 0, BOUNDARY_CODE - 1);
-      for (const corner of [0, 1, 2, 1, 3, 2]) {
+      const first = places.length;
+      for (let corner = 0; corner < 4; corner++) {
         const end = ends[corner >> 1]!;
         const side = corner & 1 ? 1 : -1;
         places.push(
@@ -131,6 +136,9 @@ export function* buildPatchMesh(
           y: figure * 32 + magCode + 0.5 + side * SPRITE_RADIUS,
         });
       }
+      // Two more corners make the second triangle.
+      places.push(places[first + 1]!, places[first + 2]!);
+      codes.push(codes[first + 1]!, codes[first + 2]!);
     }
   }
 

@@ -84,7 +84,7 @@ export class Pointers {
       width,
       height,
     };
-    this.lettering.write(canvas, box, rect, scene.palette.marker, 1, scene);
+    this.lettering.write(canvas, box, rect, scene.palette.marker, 1, view);
     return [rect, squareAround({ x: tip.x - 12 * heading.x, y: tip.y - 12 * heading.y }, 12)];
   }
 
