@@ -60,9 +60,10 @@ export class Labels {
       const before = this.opacities.get(mark.key) ?? 0;
       const gapPt = before > 0 ? GAP_TO_STAY_PT : GAP_TO_APPEAR_PT;
       const fits = rect.x > gapPt - 4 && rect.x + rect.width < scene.widthPt + 4 - gapPt;
+      if (anyOverlap(rect, drawn, 0)) continue;
       const wins = fits && !anyOverlap(rect, winners, gapPt);
       if (wins) winners.push(rect);
-      else if (before === 0 || anyOverlap(rect, drawn, 0)) continue;
+
       const opacity = fadeToward(before, Number(wins), view.stepMs);
       if (opacity <= 0) continue;
       if (opacity < 1) this.busy = true;
