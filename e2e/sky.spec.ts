@@ -129,3 +129,20 @@ test('missing and cut-off files give one notice, and the other layers still draw
   await skyAtRest(page);
   expect(countPixels(await screenshotPixels(page), isFigure)).toBeGreaterThan(200);
 });
+
+test('each pinch zooms on from the last', async ({ page, context }) => {
+  await openSky(page, `${SUMMER}&az=180&alt=35&fov=100`);
+  const cdp = await context.newCDPSession(page);
+  const spread = (type, halfPx) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: 195, y: 422 + side * halfPx })),
+    });
+  // Each spread is fourfold, less the travel by which the gesture is recognised.
+  for (const belowDeg of [70, 45]) {
+    await spread('touchStart', 50);
+    for (const halfPx of [60, 75, 90, 120, 200]) await spread('touchMove', halfPx);
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect.poll(async () => (await viewedField(page)).fovDeg).toBeLessThan(belowDeg);
+  }
+});

@@ -30,3 +30,10 @@ export function rectBeside(
     ? { ...screen, height: sheet.y }
     : { ...screen, width: sheet.x };
 }
+
+/** What is left of an area under the controls that lie in its upper half. */
+export function rectUnder(controls: readonly ScreenRect[], area: ScreenRect): ScreenRect {
+  const bottoms = controls.map(({ y, height }) => y + height);
+  const y = Math.max(area.y, ...bottoms.filter((bottom) => bottom < area.y + area.height / 2));
+  return { ...area, y, height: area.y + area.height - y };
+}

@@ -1,5 +1,5 @@
 import { NIGHT_SKY_PALETTE, SKY_PALETTE } from '@/components/sky-palette';
-import { rectBeside } from '@/sky/rects';
+import { rectBeside, rectUnder } from '@/sky/rects';
 import type { Scene } from '@/sky/scene';
 import { arPose, lensFocalLengthPt, useArStore } from '@/stores/ar.store';
 import { useLocationStore } from '@/stores/location.store';
@@ -24,6 +24,7 @@ export function readScene(props: SceneProps, reducedMotion: boolean): Scene {
   const { steering, feedShowing } = useArStore.getState();
   const { controlRects, sheetRect, framing } = useViewStore.getState();
   const obstacles = Object.values(controlRects);
+  const freeRect = rectBeside(sheetRect, widthPt, heightPt);
   if (sheetRect) obstacles.push(sheetRect);
   return {
     widthPt,
@@ -44,7 +45,7 @@ export function readScene(props: SceneProps, reducedMotion: boolean): Scene {
     nightMode: settings.nightMode,
     palette: settings.nightMode ? NIGHT_SKY_PALETTE : SKY_PALETTE,
     framing,
-    freeRect: rectBeside(sheetRect, widthPt, heightPt),
+    freeRect: framing ? rectUnder(obstacles, freeRect) : freeRect,
     obstacles,
   };
 }

@@ -52,10 +52,8 @@ async function tap({ renderer }: SkySession, at: ScreenPoint): Promise<void> {
 /** Drag, fling, pinch and tap, all on the JavaScript thread. */
 export function skyGestures(session: SkySession): ComposedGesture {
   const { navigator } = session.renderer;
-  let finger = { x: 0, y: 0 };
-  let fingerCount = 1;
-  let pinchScale = 1;
-  let pinched = false;
+  // One object, because the worklets compiler gives each callback its own copy of a variable.
+  const touch = { finger: { x: 0, y: 0 }, fingerCount: 1, pinchScale: 1, pinched: false };
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -63,30 +61,30 @@ export function skyGestures(session: SkySession): ComposedGesture {
     .minDistance(TAP_SLOP_PT)
     .onBegin(({ x, y, numberOfPointers }) => {
       navigator.hold();
-      finger = { x, y };
-      fingerCount = numberOfPointers;
-      pinched = false;
+      touch.finger = { x, y };
+      touch.fingerCount = numberOfPointers;
+      touch.pinched = false;
     })
     .onUpdate(({ x, y, numberOfPointers }) => {
       // The mean position jumps when a finger lands or lifts.
-      if (numberOfPointers === fingerCount) drag(session, finger, { x, y });
-      finger = { x, y };
-      fingerCount = numberOfPointers;
+      if (numberOfPointers === touch.fingerCount) drag(session, touch.finger, { x, y });
+      touch.finger = { x, y };
+      touch.fingerCount = numberOfPointers;
     })
     .onEnd(({ velocityX, velocityY }) => {
-      if (pinched || session.reducedMotion) return;
+      if (touch.pinched || session.reducedMotion) return;
       navigator.fling({ x: velocityX, y: velocityY });
       session.loop.wake();
     });
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(({ scale }) => {
-      pinchScale = scale;
-      pinched = true;
+      touch.pinchScale = scale;
+      touch.pinched = true;
     })
     .onUpdate(({ scale, focalX, focalY }) => {
-      zoom(session, scale / pinchScale, { x: focalX, y: focalY });
-      pinchScale = scale;
+      zoom(session, scale / touch.pinchScale, { x: focalX, y: focalY });
+      touch.pinchScale = scale;
     });
   const tapping = Gesture.Tap()
     .runOnJS(true)
