@@ -1,7 +1,6 @@
 import type { AltAz } from '@/astro/vector';
 
 export const AR_MESSAGES = {
-  'no-location': 'AR needs your location to know which stars are where.',
   'no-sensors': 'No motion sensors were found. Drag to look around.',
   'no-compass': 'No compass was found. Tilting works; drag sideways to set the direction.',
   'unreliable-compass':
