@@ -26,7 +26,7 @@ export function ConfirmationHost(): ReactElement | null {
             testID="confirmation"
             className="max-h-full w-full max-w-[360px] gap-4 rounded-panel border border-line bg-panel p-4"
           >
-            <ScrollView contentContainerClassName="gap-2">
+            <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-2">
               <Label role="heading" variant="title">
                 {title}
               </Label>

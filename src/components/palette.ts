@@ -18,19 +18,19 @@ const DAY_PALETTE = {
 export type ColorToken = keyof typeof DAY_PALETTE;
 export type Palette = Readonly<Record<ColorToken, string>>;
 
-/** No green or blue, and red at most 200, so that the eye stays adapted to the dark. */
+/** No green or blue, and red just under the limit of 200, since blended edges can round up. */
 const NIGHT_PALETTE: Palette = {
   page: '#000000',
   panel: '#0c0000',
   raised: '#1c0000',
   well: '#000000',
   line: '#500000',
-  ink: '#c80000',
+  ink: '#c40000',
   muted: '#b00000',
-  accent: '#c80000',
+  accent: '#c40000',
   primary: '#380000',
   danger: '#380000',
-  warning: '#c80000',
+  warning: '#c40000',
 };
 
 export const usePalette = (): Palette =>

@@ -9,7 +9,11 @@ import { Theme } from '@/components/Theme';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Theme>
-      <ScrollView className="bg-page" contentContainerClassName="grow justify-center p-8">
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        className="bg-page"
+        contentContainerClassName="grow justify-center p-8"
+      >
         <EmptyState
           icon="alert-outline"
           title="Something went wrong"

@@ -19,7 +19,7 @@ export function NoLocationCard({ onDismiss }: NoLocationCardProps): ReactElement
       name="no-location"
       className="w-full max-w-[400px] shrink rounded-panel bg-panel/90"
     >
-      <ScrollView>
+      <ScrollView showsVerticalScrollIndicator={false}>
         <View className="min-h-12 flex-row items-center pl-4 pr-1">
           <Label role="heading" variant="heading" className="flex-1 py-2">
             Where are you?

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SIDEREAL_DAY } from '@/astro/time';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
 import { Segmented } from '@/components/Segmented';
 import { goLive, setRate, setSimTime, simUtcMs, useTimeStore } from '@/stores/time.store';
 
@@ -51,12 +52,18 @@ export function Playback(): ReactElement {
         />
         <Button label="Now" className="grow" disabled={live} onPress={goLive} />
       </View>
+      <Label variant="caption" tone="muted" className="-mb-2">
+        Step size
+      </Label>
       <Segmented
         label="Step size"
         options={STEPS}
         value={stepMs}
         onChange={(chosen) => useChoices.setState({ stepMs: chosen })}
       />
+      <Label variant="caption" tone="muted" className="-mb-2">
+        Play rate
+      </Label>
       <Segmented label="Play rate" options={SPEEDS} value={speed} onChange={chooseSpeed} />
     </>
   );

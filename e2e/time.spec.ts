@@ -1,0 +1,36 @@
+import { expect, openApp, test } from './support';
+
+test('the Time sheet picks, steps, plays and returns to now', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/?lat=48&lon=11&time=2027-01-31T22:05:00Z&twinkle=0&atmosphere=0');
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const sheet = page.getByTestId('sheet');
+
+  for (const control of await page.getByTestId('rail').locator('> *').all()) {
+    const { x, width } = (await control.boundingBox())!;
+    expect([x >= 0, width >= 44, x + width <= 320]).toEqual([true, true, true]);
+  }
+  await press('Time');
+  await press('Next month');
+  await expect(sheet).toContainText('28 Feb 2027, 22:05 UTC');
+  await page.getByRole('radio', { name: '1 sidereal day' }).click();
+  await press('Step forward');
+  await expect(sheet).toContainText('1 Mar 2027, 22:01 UTC');
+  await expect(page.getByTestId('precision-notice')).toBeHidden();
+
+  const year = page.getByRole('textbox', { name: 'Year' });
+  await year.fill('3001');
+  await year.press('Enter');
+  await expect(sheet).toContainText('Must be between −3000 and 3000.');
+  await year.fill('-762');
+  await year.press('Enter');
+  await expect(sheet).toContainText('1 Mar 763 BC (Julian), 22:01 UTC');
+  await expect(page.getByTestId('precision-notice')).toBeVisible();
+
+  await press('Play');
+  await expect(sheet).not.toContainText('22:01');
+  await expect(page.getByTestId('time-chip')).toContainText('Not live');
+  await press('Now');
+  await expect(sheet).toContainText('Live ·');
+  await expect(page.getByTestId('time-chip')).not.toContainText('Not live');
+});
