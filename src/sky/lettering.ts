@@ -19,6 +19,10 @@ export interface TextBox {
   height: number;
 }
 
+/** Not `getTextWidth`: on phones it sums in integers, and so loses up to a point a glyph. */
+const widthPtOf = (text: string, font: SkFont): number =>
+  font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+
 /** Measures and writes text in the bundled font, at the system's font scale. */
 export class Lettering {
   loading = true;
@@ -61,7 +65,7 @@ export class Lettering {
       box = {
         text,
         font: size.font,
-        width: size.font.getTextWidth(text),
+        width: widthPtOf(text, size.font),
         height: sizePt * LINE_HEIGHT,
       };
       size.boxes.set(text, box);
