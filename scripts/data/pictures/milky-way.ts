@@ -49,7 +49,7 @@ function galacticReprojection(): (map: SkyMap) => SkyMap {
 /** Smooths the grain of the faint sky and raises the contrast of the star clouds. */
 function sharpened(light: SkyMap): SkyMap {
   const soft = blurred(light, 0.25);
-  const calm = light.map((value, i) => mix(soft[i]!, value, ease(soft[i]!, 0.05, 0.2)));
+  const calm = light.map((value, i) => mix(soft[i]!, value, ease(soft[i]!, 0.08, 0.38)));
   const fine = blurred(calm, 0.12);
   const broad = blurred(calm, 2.5);
   const crisp = calm.map((value, i) => Math.max(0, value + 0.55 * (fine[i]! - broad[i]!) - 0.012));

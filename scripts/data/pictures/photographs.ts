@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
@@ -11,9 +11,36 @@ import { ease, luminance, mix, type Raster, readRaster } from './raster';
 const MAX_SIZE_PX = 1024;
 /** Its three Messier galaxies are a few dozen pixels each at half this size. */
 const WIDE_FIELD = { file: 'virgo_cluster.png', sizePx: 2048 };
-/** Their subjects reach into the corners, so a round fade would cut them. */
-const FULL_FRAME = ['m31.png', 'pleiades.png', 'm8.png', 'm17.png', 'm98.png', WIDE_FIELD.file];
 const CLUSTER_SATURATION = 0.55;
+
+/** The oval inside which a photograph shows. Lengths are in half-widths from its centre. */
+interface Vignette {
+  right: number;
+  down: number;
+  halfWidth: number;
+  halfHeight: number;
+  /** 2 is an ellipse, and more is squarer. */
+  power: number;
+  /** The share of the way out at which the fade begins. */
+  clear: number;
+}
+
+const ROUND: Vignette = { right: 0, down: 0, halfWidth: 1, halfHeight: 1, power: 2.2, clear: 0.68 };
+const CLUSTER: Vignette = { ...ROUND, clear: 0.5 };
+const SQUARE: Vignette = { ...ROUND, power: 5, clear: 0.8 };
+
+/** For subjects that are off centre, reach into a corner, or have a frame inside the file. */
+const VIGNETTES: Partial<Record<string, Vignette>> = {
+  'm8.png': { right: 0.36, down: 0.14, halfWidth: 0.64, halfHeight: 0.5, power: 2.2, clear: 0.55 },
+  'm16.png': { ...ROUND, down: 0.06, halfWidth: 0.95, halfHeight: 0.74, power: 2, clear: 0.35 },
+  'm17.png': { ...ROUND, right: -0.22, down: 0.04, halfWidth: 0.78, halfHeight: 0.8, clear: 0.5 },
+  'm31.png': SQUARE,
+  'm42.png': { ...ROUND, right: 0.2, down: -0.25, halfWidth: 0.65, halfHeight: 0.75 },
+  'm78.png': { ...ROUND, power: 2, clear: 0.4 },
+  'm98.png': SQUARE,
+  'pleiades.png': { ...SQUARE, power: 3, clear: 0.7 },
+  [WIDE_FIELD.file]: { ...SQUARE, power: 12, clear: 0.88 },
+};
 
 type Row = Record<'m' | 'file' | 'credit' | 'licence' | 'url' | 'corners', string>;
 
@@ -39,23 +66,24 @@ export function listPhotographs(): Photograph[] {
   }));
 }
 
-/** 0 at the centre and 1 where the picture must be black. A higher power is squarer. */
-function reachOf(pixel: number, { width, height }: Raster, power: number): number {
-  const x = Math.abs((2 * (pixel % width)) / (width - 1) - 1);
-  const y = Math.abs((2 * Math.floor(pixel / width)) / (height - 1) - 1);
+/** 0 at the vignette's centre and 1 on its rim. */
+function reachOf(pixel: number, { width, height }: Raster, vignette: Vignette): number {
+  const { right, down, halfWidth, halfHeight, power } = vignette;
+  const x = Math.abs((2 * (pixel % width)) / (width - 1) - 1 - right) / halfWidth;
+  const y = Math.abs((2 * Math.floor(pixel / width)) / (height - 1) - 1 - down) / halfHeight;
   return (x ** power + y ** power) ** (1 / power);
 }
 
 /** The sky glow of each channel: a low percentile of the picture's outskirts. */
-function blackLevels(raster: Raster): number[] {
+function blackLevels(raster: Raster, vignette: Vignette): number[] {
   const outskirts: number[] = [];
   for (let pixel = 0; pixel < raster.width * raster.height; pixel += 7) {
-    const reach = reachOf(pixel, raster, 2);
-    if (reach > 0.6 && reach < 0.85) outskirts.push(pixel);
+    const reach = reachOf(pixel, raster, vignette);
+    if (reach > 0.65 && reach < 0.95) outskirts.push(pixel);
   }
   return [0, 1, 2].map((channel) => {
     const levels = Float32Array.from(outskirts, (pixel) => raster.rgb[3 * pixel + channel]!).sort();
-    return levels[Math.floor(0.35 * levels.length)]!;
+    return levels[Math.floor(0.3 * levels.length)]!;
   });
 }
 
@@ -63,14 +91,14 @@ function blackLevels(raster: Raster): number[] {
 export async function developPhotograph(path: string, isCluster: boolean): Promise<Raster> {
   const sizePx = path.endsWith(WIDE_FIELD.file) ? WIDE_FIELD.sizePx : MAX_SIZE_PX;
   const raster = await readRaster(sharp(path).resize(sizePx, null, { withoutEnlargement: true }));
-  const isFullFrame = FULL_FRAME.some((file) => path.endsWith(file));
-  const black = blackLevels(raster);
+  const vignette = VIGNETTES[basename(path)] ?? (isCluster ? CLUSTER : ROUND);
+  const black = blackLevels(raster, vignette);
   // Cameras give clusters strong casts of green, purple and yellow that the stars do not have.
   const saturation = isCluster ? CLUSTER_SATURATION : 1;
   const { rgb } = raster;
   for (let at = 0; at < rgb.length; at += 3) {
-    const reach = reachOf(at / 3, raster, isFullFrame ? 5 : 2.2);
-    const fade = ease(reach, 0.99, isFullFrame ? 0.8 : isCluster ? 0.5 : 0.68);
+    const reach = reachOf(at / 3, raster, vignette);
+    const fade = ease(reach, 0.99, vignette.clear);
     for (let c = 0; c < 3; c++) {
       rgb[at + c] = Math.max(0, (rgb[at + c]! - black[c]!) / (1 - black[c]!));
     }
