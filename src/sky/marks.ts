@@ -126,7 +126,7 @@ function candidatesNear(view: View, radiusRad: number): Candidate[] {
       add(vectorFromRaDec(raDeg, decDeg), ({ scene, camera }, point) =>
         scene.names &&
         camera.fovDeg > 10 &&
-        camera.fovDeg < (rank === 3 ? 75 : rank === 2 ? 105 : 180)
+        camera.fovDeg < (rank === 3 ? 85 : rank === 2 ? 110 : 180)
           ? {
               key,
               objectId: id,
