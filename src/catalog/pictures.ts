@@ -16,4 +16,5 @@ export interface DeepSkyPicture {
   source?: { credit: string; licence: string; url: string };
 }
 
-export const DEEP_SKY_PICTURES = table as readonly DeepSkyPicture[];
+// A JSON import cannot express that there are exactly four corners.
+export const DEEP_SKY_PICTURES = table as unknown as readonly DeepSkyPicture[];
