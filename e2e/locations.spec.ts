@@ -53,7 +53,7 @@ test('acceptance check 2: with location denied, a typed place sets Alt/Az and is
   await expect(page.getByTestId('fact-Magnitude')).toBeVisible();
   await expect(page.getByTestId('fact-Altitude')).toHaveCount(0);
 
-  await press(page, 'Choose a location');
+  await press(page, 'Enter manually');
   await expect(field(page, 'Latitude')).toBeVisible();
   await press(page, 'Use GPS');
   await expect(page.getByText(/denied\. Enter your latitude and longitude/)).toBeVisible();
