@@ -94,7 +94,7 @@ export class SkyRenderer {
     // Light is added, so it needs something opaque beneath: black, or a veil over the camera.
     canvas.drawColor(Float32Array.of(0, 0, 0, scene.lensFocalPt === null ? 1 : 0.45));
     this.pictures.draw(canvas, view);
-    this.stars.draw(canvas, view, this.lit);
+    this.stars.draw(canvas, view, this.lit, this.air.groundOpacity === 1);
     this.bodies.draw(canvas, view);
     this.air.draw(
       canvas,

@@ -25,11 +25,12 @@ import { meshCutOf } from './patch-mesh';
 import { SPRITE_SKSL } from './sprite-shader';
 
 /** Shares of a frame's time that go to building meshes. */
-const BUILD_SHARE = 0.1;
+const BUILD_SHARE = 0.06;
 /** While the view has holes, filling them matters more than the frame rate. */
-const CATCH_UP_SHARE = 0.18;
+const CATCH_UP_SHARE = 0.14;
 /** Patches are made ready this far round the view, as a share of its radius. */
 const LOOK_AHEAD = 0.3;
+const MAX_REFRACTION_RAD = 0.015;
 const TWINKLE_DEPTH = 0.3;
 
 interface Placed {
@@ -55,6 +56,7 @@ export class StarField {
   >();
   private level = WIDEST_LEVEL;
   private shownDepthMag = 0;
+  private groundHides = false;
   private twinklePhaseRad = 0;
 
   constructor(
@@ -64,7 +66,8 @@ export class StarField {
     this.sprites = new ShaderPaint(skia, SPRITE_SKSL, BLEND_ADD);
   }
 
-  draw(canvas: SkCanvas, view: View, lit: LitFigure): void {
+  draw(canvas: SkCanvas, view: View, lit: LitFigure, groundHides: boolean): void {
+    this.groundHides = groundHides;
     const wantedLevel = levelAt(view.camera.fovDeg);
     const wanted = this.place(view, wantedLevel);
     this.busy = this.build(view, wantedLevel, wanted);
@@ -140,6 +143,8 @@ export class StarField {
     for (const patch of this.patchesAround(view, level)) {
       if (dot(patch.centerEqj, view.centerEqj) < Math.cos(1.1 * view.radiusRad + patch.radiusRad))
         continue;
+      const sinAlt = dot(view.frame.enuFromEqj[2], patch.centerEqj);
+      if (this.groundHides && sinAlt < -patch.radiusRad - MAX_REFRACTION_RAD) continue;
       const matrix = screenFromCorners(view, patch.cornersEqj);
       if (matrix) placed.push({ patch, matrix });
     }
