@@ -111,7 +111,11 @@ test.describe('with the camera allowed', () => {
   test('acceptance check 5: an arrow leads to M31, and hides within 2°', async ({ page }) => {
     const away = { altDeg: 10, azDeg: (M31.azDeg + 180) % 360 };
     const pointAt = await holdPhone(page, away);
-    await openApp(page, `${LINK}&ar=1&target=M31`);
+    await openApp(page, `${LINK}&ar=1`);
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.getByLabel('Name or catalog id').fill('M31');
+    await expect(page.getByTestId('search-result')).toHaveCount(1);
+    await page.getByTestId('search-result').click();
     const arrow = page.getByTestId('target-arrow');
     await expectViewAt(page, away);
     await expect(arrow).toHaveAttribute('aria-label', /M31/);

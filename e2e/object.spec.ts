@@ -30,3 +30,12 @@ test('an unknown id is named, with a way back', async ({ page }) => {
   await sheet.getByRole('button', { name: 'Back to the sky' }).click();
   await expect(sheet).toBeHidden();
 });
+
+test('the open sheet follows a change of time', async ({ page }) => {
+  await openApp(page, '/object/moon?lat=48&lon=11&time=2001-01-10T00:00:00Z&twinkle=0');
+  const facts = ['Altitude', 'RA / Dec (J2000)'].map((name) => page.getByTestId(`fact-${name}`));
+  const before = await Promise.all(facts.map((fact) => fact.textContent()));
+  await page.getByTestId('time-chip').click();
+  await expect(page.getByTestId('time-chip')).not.toContainText('Not live');
+  for (const [i, fact] of facts.entries()) await expect(fact).not.toHaveText(before[i]);
+});
