@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { PLAN, SETUP } from '../../test/planning';
 import { createStorage } from './app-storage';
 import { MemoryStore } from './memory-store';
 import { DEFAULT_SETTINGS, type SavedLocation } from './records';
@@ -82,4 +83,55 @@ test('nothing is written over data that the device would not read', async () => 
   await expect(locations.save({ ...HOME, id: 'b' })).rejects.toThrow();
   store.failReads = false;
   expect(await locations.list()).toEqual([HOME]);
+});
+
+test('valid records stay in use beside a damaged one, whose text is kept', async () => {
+  const store = new MemoryStore();
+  const broken = { ...SETUP, id: 'broken', name: 'Broken', focal_mm: 0 };
+  const documents = {
+    settings: { nightMode: true, limitMag: 'deep' },
+    locations: [null, HOME],
+    planning: {
+      equipment: [broken, SETUP, { ...SETUP, id: 'same name' }],
+      plans: [PLAN, { ...PLAN, id: 'orphan', equipment_id: broken.id }],
+    },
+  };
+  for (const [name, data] of Object.entries(documents)) {
+    store.texts.set(`star-chart/${name}`, JSON.stringify({ version: 1, data }));
+  }
+  const damaged = [...store.texts];
+  const storage = createStorage(store);
+  expect(await storage.plans.fault()).toBe('damaged');
+  await storage.settings.save({ lines: false });
+  await storage.locations.save({ ...HOME, id: 'b' });
+  await storage.plans.save({ ...PLAN, id: 'second' });
+
+  const { settings, locations, equipment, plans } = createStorage(store);
+  expect(await settings.get()).toEqual({ ...DEFAULT_SETTINGS, nightMode: true, lines: false });
+  expect(await locations.list()).toEqual([HOME, { ...HOME, id: 'b' }]);
+  expect(await equipment.list()).toEqual([SETUP]);
+  expect(await plans.list()).toEqual([PLAN, { ...PLAN, id: 'second' }]);
+  expect([...store.texts]).toEqual(expect.arrayContaining(damaged));
+});
+
+test("a write keeps another tab's records", async () => {
+  const store = new MemoryStore();
+  const [first, second] = [createStorage(store).locations, createStorage(store).locations];
+  await Promise.all([first.list(), second.list()]);
+  await first.save(HOME);
+  await second.save({ ...HOME, id: 'b' });
+  expect(await createStorage(store).locations.list()).toEqual([HOME, { ...HOME, id: 'b' }]);
+});
+
+test('a failed write that the device reads back, as iOS does, is not saved by the next', async () => {
+  const store = new MemoryStore();
+  const { locations } = createStorage(store);
+  await locations.save(HOME);
+  jest.spyOn(store, 'setItem').mockImplementationOnce(async (key, text) => {
+    store.texts.set(key, text);
+    throw new Error('The disk is full');
+  });
+  await expect(locations.remove(HOME.id)).rejects.toThrow();
+  await locations.save({ ...HOME, id: 'b' });
+  expect(await createStorage(store).locations.list()).toEqual([HOME, { ...HOME, id: 'b' }]);
 });

@@ -1,6 +1,6 @@
-import { type Equipment, type MosaicPlan, planningSchema } from './planning-records';
+import { LOCATIONS_FORMAT, PLANNING_FORMAT, SETTINGS_FORMAT } from './document-formats';
+import type { Equipment, MosaicPlan } from './planning-records';
 import type { SavedLocation, Settings } from './records';
-import { DEFAULT_SETTINGS, locationSchema, settingsSchema } from './records';
 import type { KeyValueStore, StorageFault } from './stored-document';
 import { StoredDocument } from './stored-document';
 
@@ -17,7 +17,7 @@ interface Collection<T> {
 export interface AppStorage {
   settings: {
     get(): Promise<Settings>;
-    save(patch: Partial<Settings>): Promise<Settings>;
+    save(patch: Partial<Settings>): Promise<void>;
     fault(): Promise<StorageFault | null>;
   };
   locations: Collection<SavedLocation>;
@@ -29,7 +29,7 @@ export interface AppStorage {
 /** A document that is a list, or one list within a document. */
 interface StoredList<T> {
   read(): Promise<T[]>;
-  update(change: (previous: T[]) => T[]): Promise<unknown>;
+  update(change: (previous: T[]) => T[]): Promise<void>;
   fault(): Promise<StorageFault | null>;
 }
 
@@ -52,16 +52,8 @@ function collectionOf<T extends { id: string }>(document: StoredList<T>): Collec
 }
 
 export function createStorage(store: KeyValueStore): AppStorage {
-  const settings = new StoredDocument(
-    store,
-    'star-chart/settings',
-    settingsSchema,
-    DEFAULT_SETTINGS,
-  );
-  const planning = new StoredDocument(store, 'star-chart/planning', planningSchema, {
-    equipment: [],
-    plans: [],
-  });
+  const settings = new StoredDocument(store, 'star-chart/settings', SETTINGS_FORMAT);
+  const planning = new StoredDocument(store, 'star-chart/planning', PLANNING_FORMAT);
   return {
     equipment: collectionOf<Equipment>({
       read: async () => (await planning.read()).equipment,
@@ -84,8 +76,6 @@ export function createStorage(store: KeyValueStore): AppStorage {
       save: (patch) => settings.update((previous) => ({ ...previous, ...patch })),
       fault: () => settings.fault(),
     },
-    locations: collectionOf(
-      new StoredDocument(store, 'star-chart/locations', locationSchema.array(), []),
-    ),
+    locations: collectionOf(new StoredDocument(store, 'star-chart/locations', LOCATIONS_FORMAT)),
   };
 }

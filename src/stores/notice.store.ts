@@ -1,3 +1,4 @@
+import { ZodError } from 'zod';
 import { create } from 'zustand';
 
 export type ToastTone = 'info' | 'error';
@@ -52,13 +53,18 @@ export function confirmDelete(question: Question): Promise<boolean> {
 
 /** Whether the write went through. If not, the user is told so until a retry works. */
 export async function reportedWrite(action: string, write: Promise<unknown>): Promise<boolean> {
-  const failure = `Could not ${action}. The device's storage may be full.`;
+  const failure = `Could not ${action}.`;
   try {
     await write;
-    if (useNoticeStore.getState().toast?.message === failure) dismissToast();
+    if (useNoticeStore.getState().toast?.message.startsWith(failure)) dismissToast();
     return true;
-  } catch {
-    showToast(failure, 'error');
+  } catch (error) {
+    // A form checks against what this tab knows, so another tab's change can still break a rule.
+    const cause =
+      error instanceof ZodError
+        ? error.issues[0]!.message
+        : "The device's storage is full or cannot be reached.";
+    showToast(`${failure} ${cause}`, 'error');
     return false;
   }
 }

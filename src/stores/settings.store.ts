@@ -26,8 +26,8 @@ export async function loadSettings(): Promise<void> {
 export async function changeSettings(patch: Partial<Settings>): Promise<boolean> {
   beingWritten.add(patch);
   publish();
-  const write = storage.settings.save(patch).then((settings) => {
-    saved = settings;
+  const write = storage.settings.save(patch).then(() => {
+    saved = { ...saved, ...patch };
     for (const key of Object.keys(patch)) delete fromLink[key as keyof Settings];
   });
   const written = await reportedWrite('save the change', write);

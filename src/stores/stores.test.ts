@@ -1,8 +1,10 @@
 import { MemoryStore } from '@/services/memory-store';
 
+import { SETUP } from '../../test/planning';
 import type * as Gps from './gps.store';
 import type * as Locations from './location.store';
 import type * as Notices from './notice.store';
+import type * as Planning from './planning.store';
 import type * as Settings from './settings.store';
 import type * as Startup from './startup';
 import type * as Time from './time.store';
@@ -28,6 +30,7 @@ async function launch() {
     ...jest.requireActual<typeof Gps>('./gps.store'),
     ...jest.requireActual<typeof Locations>('./location.store'),
     ...jest.requireActual<typeof Notices>('./notice.store'),
+    ...jest.requireActual<typeof Planning>('./planning.store'),
     ...jest.requireActual<typeof Settings>('./settings.store'),
     ...jest.requireActual<typeof Time>('./time.store'),
   };
@@ -78,6 +81,24 @@ test('a retry that works withdraws the error', async () => {
   mockDisk.failWrites = false;
   await app.saveLocation(HOME);
   expect(app.toast()).toBeUndefined();
+});
+
+test("a tab keeps its own place when it saves over another tab's settings", async () => {
+  const first = await launch();
+  await first.saveLocation(HOME);
+  await (await launch()).saveLocation({ ...HOME, lat: 1 });
+  await first.changeSettings({ lines: false });
+  expect(first.places().site).toEqual(HOME_SITE);
+  const next = await launch();
+  expect([next.settings().lines, next.places().site?.latDeg]).toEqual([false, 1]);
+});
+
+test("a save that clashes with another tab's names the clash", async () => {
+  const [first, second] = [await launch(), await launch()];
+  const { id: _id, ...values } = SETUP;
+  await first.saveEquipment(values);
+  expect(await second.saveEquipment(values)).toBe(false);
+  expect(second.toast()).toBe('Could not save the setup. Two setups have the same name.');
 });
 
 test('link values last for the run and are not saved along with other changes', async () => {
