@@ -5,6 +5,7 @@ import { Dimensions, Platform } from 'react-native';
 import { DEG_PER_RAD, length, scale, type Vec3 } from '@/astro/vector';
 import { type Quaternion, rotationBetween } from '@/attitude/quaternion';
 
+import { emit, listenersOf } from '../../../test/mock-sensors';
 import type { AttitudeReading } from './device';
 import { watchNativeAttitude } from './native-attitude';
 
@@ -24,22 +25,7 @@ jest.mock('expo-screen-orientation', () => ({
   },
   getOrientationAsync: async () => mockOrientation,
 }));
-jest.mock('expo-sensors', () => {
-  const sensor = () => {
-    const listeners = new Set<unknown>();
-    const addListener = (listener: unknown) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    };
-    return { listeners, addListener, setUpdateInterval: () => undefined };
-  };
-  return {
-    Accelerometer: sensor(),
-    Gyroscope: sensor(),
-    Magnetometer: sensor(),
-    DeviceMotion: sensor(),
-  };
-});
+jest.mock('expo-sensors', () => jest.requireActual('../../../test/mock-sensors').mockSensors());
 
 const FIELD = { declinationDeg: 0, horizontalUt: 20, downUt: 44 };
 
@@ -59,11 +45,6 @@ const POSES: [string, Vec3, Vec3, Quaternion][] = [
     [0.31, -0.852, -0.324, 0.272],
   ],
 ];
-
-const listenersOf = (sensor: unknown) =>
-  (sensor as { listeners: Set<(event: object) => void> }).listeners;
-const emit = (sensor: unknown, event: object) =>
-  listenersOf(sensor).forEach((listener) => listener(event));
 
 /** Holds the phone still for a second, and gives the last reading. */
 async function holdStill(accelerometer: Vec3, magnetometer: Vec3 | null, onStart = () => {}) {
@@ -114,6 +95,16 @@ describe.each([
   ])('screen orientation %i is a turn of %i°', async (orientation, deg) => {
     mockOrientation = orientation;
     expect((await holdStill(upright, null)).screenRotationDeg).toBe(deg);
+  });
+
+  test('an unknown orientation follows the window and gravity', async () => {
+    mockOrientation = Orientation.UNKNOWN;
+    const rotationDeg = async (upG: Vec3) =>
+      (await holdStill(scale(upG, accelerometerSign), null)).screenRotationDeg;
+    expect(await rotationDeg([0.5, 0, -0.866])).toBe(0);
+    setScreen(844, 390);
+    expect(await rotationDeg([0.5, 0, -0.866])).toBe(90);
+    expect(await rotationDeg([-0.5, 0, -0.866])).toBe(270);
   });
 
   test('stopping releases every sensor', async () => {

@@ -5,15 +5,18 @@ import { AttitudeFilter } from '@/attitude/fusion';
 import { upFromAccelerometer } from '@/attitude/raw-signs';
 
 import type { Device } from './device';
-import { watchScreenRotation } from './native-screen-rotation';
+import { guessScreenRotationDeg, watchScreenRotation } from './native-screen-rotation';
 
 /** Just under a frame: Android drops every sample that comes sooner than the interval. */
 const SAMPLE_INTERVAL_MS = 14;
+/** Less gravity than this across the screen says little about which edge is on top. */
+const CLEAR_LEAN_G = 0.3;
 
 /** Fuses the three raw streams. A sensor that the phone lacks simply stays silent. */
 export const watchNativeAttitude: Device['attitude'] = (field, listener) => {
   const filter = new AttitudeFilter(field);
-  let screenRotationDeg = 0;
+  let screenRotationDeg: number | null = null;
+  let rightEdgeUp = true;
   const stopRotation = watchScreenRotation((deg) => (screenRotationDeg = deg));
 
   for (const sensor of [Accelerometer, Gyroscope, Magnetometer]) {
@@ -26,7 +29,9 @@ export const watchNativeAttitude: Device['attitude'] = (field, listener) => {
     ),
     // Readings go out at the accelerometer's pace, as the one sensor that AR cannot do without.
     Accelerometer.addListener(({ x, y, z, timestamp }) => {
-      filter.addAccelerometer(timestamp, upFromAccelerometer(Platform.OS, [x, y, z]));
+      const upG = upFromAccelerometer(Platform.OS, [x, y, z]);
+      if (Math.abs(upG[0]) > CLEAR_LEAN_G) rightEdgeUp = upG[0] > 0;
+      filter.addAccelerometer(timestamp, upG);
       const attitude = filter.attitude();
       if (!attitude) return;
       listener({
@@ -34,7 +39,7 @@ export const watchNativeAttitude: Device['attitude'] = (field, listener) => {
         headingAccuracyDeg: attitude.headingAccuracyDeg,
         hasCompass: attitude.hasCompass,
         tS: timestamp,
-        screenRotationDeg,
+        screenRotationDeg: screenRotationDeg ?? guessScreenRotationDeg(rightEdgeUp),
       });
     }),
   ];

@@ -2,13 +2,15 @@ import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
 import { AppState, Dimensions, type NativeEventSubscription, Platform } from 'react-native';
 
-type RotationListener = (screenRotationDeg: number) => void;
+/** Null while the platform cannot tell. */
+type RotationListener = (screenRotationDeg: number | null) => void;
 
 const POLL_MS = 250;
 const TABLET_SHORT_SIDE_PT = 600;
 
-const ROTATION_DEG: Record<Orientation, number> = {
-  [Orientation.UNKNOWN]: 0,
+const ROTATION_DEG: Record<Orientation, number | null> = {
+  // iOS says this, until the next turn, if the phone faces up or down as the screen finishes turning.
+  [Orientation.UNKNOWN]: null,
   [Orientation.PORTRAIT_UP]: 0,
   [Orientation.LANDSCAPE_RIGHT]: 90,
   [Orientation.PORTRAIT_DOWN]: 180,
@@ -39,6 +41,13 @@ function watchAndroidDisplay(listener: RotationListener): () => void {
   DeviceMotion.setUpdateInterval(POLL_MS);
   const subscription = DeviceMotion.addListener(({ orientation }) => listener(orientation));
   return () => subscription.remove();
+}
+
+/** For when the platform cannot tell: the window's shape, and which long edge was last on top. */
+export function guessScreenRotationDeg(rightEdgeUp: boolean): number {
+  const { width, height } = Dimensions.get('window');
+  if (width <= height) return 0;
+  return rightEdgeUp ? 90 : 270;
 }
 
 /** Phones and iPads are portrait by nature. An Android tablet may be landscape. */
