@@ -3,7 +3,7 @@ import * as Astronomy from 'astronomy-engine';
 
 import type { AltAz } from '../src/astro/vector';
 import { geomagneticFieldAt } from '../src/attitude/geomagnetic';
-import { expect, expectOnlyRed, openApp, screenshotPixels, test } from './support';
+import { expect, expectOnlyRed, openApp, screenshotPixels, setFontScale, test } from './support';
 
 const SITE = { latDeg: 47.6, lonDeg: -122.3, elevM: 0 }; // The compass is 15° off north here.
 const TIME = '2027-01-15T06:00:00Z';
@@ -129,6 +129,21 @@ test.describe('with the camera allowed', () => {
     await expect(arrow).not.toBeAttached();
   });
 
+  test('a permission withdrawn while running leaves the sky on black', async ({
+    page,
+    context,
+  }) => {
+    await holdPhone(page, DUBHE);
+    await openApp(page, `${LINK}&ar=1`);
+    await expectMostly(page, isCameraGreen);
+
+    await context.clearPermissions();
+    await context.grantPermissions(SENSORS);
+    await expect(page.getByTestId('ar-denied')).toBeVisible();
+    await expect(page.locator('video')).toHaveCount(0);
+    await expectMostly(page, isBlack);
+  });
+
   test('night mode follows the sensors without the camera, and says so', async ({ page }) => {
     await holdPhone(page, SIRIUS);
     await openApp(page, `${LINK}&ar=1&night=1`);
@@ -172,6 +187,46 @@ test('a drag in AR aligns the sky, and the chip resets it', async ({ page }) => 
   await page.getByRole('button', { name: 'Reset alignment' }).click();
   await expectViewAt(page, SIRIUS);
   await expect(page.getByTestId('ar-alignment')).toHaveCount(0);
+});
+
+test('with large text on a small phone, the alignment is whole and notices keep their place', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 496 }); // Less the system’s bars.
+  await holdPhone(page, SIRIUS);
+  await openApp(page, `${LINK}&ar=1&target=HIP32349`);
+  await expectViewAt(page, SIRIUS);
+  await page.mouse.move(60, 320);
+  await page.mouse.down();
+  await page.mouse.move(260, 370, { steps: 4 });
+  await page.mouse.up();
+  await setFontScale(page, 2);
+
+  const text = page.getByTestId('ar-alignment').getByText(/right, .* down/);
+  await expect(text).not.toHaveCSS('font-size', '13px');
+  await expect(text).toBeInViewport({ ratio: 1 });
+  const hiddenPx = await text.evaluate((label) => [
+    label.scrollWidth - label.clientWidth,
+    label.scrollHeight - label.clientHeight,
+  ]);
+  expect(hiddenPx).toEqual([0, 0]);
+
+  const lastChip = (await page.getByTestId('target-chip').boundingBox())!;
+  const notice = (await page.getByTestId('ar-denied').boundingBox())!;
+  expect(notice.y).toBeGreaterThanOrEqual(lastChip.y + lastChip.height);
+});
+
+test('the tap on AR asks for the motion permission, as Safari needs', async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.assign(DeviceOrientationEvent, {
+      async requestPermission() {
+        document.title = `Asked after a tap: ${navigator.userActivation.isActive}`;
+      },
+    }),
+  );
+  await openApp(page, LINK);
+  await page.getByRole('switch', { name: /AR/ }).click();
+  await expect(page).toHaveTitle('Asked after a tap: true');
 });
 
 test('without sensors, AR says to drag', async ({ page }) => {

@@ -92,6 +92,12 @@ export async function requestCamera(): Promise<void> {
   useArStore.setState({ camera: await device.cameraPermission() });
 }
 
+/** Asks for the camera, then follows the permission until the returned function is called. */
+export function followCamera(): () => void {
+  void requestCamera();
+  return device.watchCameraPermission((camera) => useArStore.setState({ camera }));
+}
+
 function report(steering: boolean, sensorFault: SensorFault | null): void {
   const state = useArStore.getState();
   if (state.steering !== steering || state.sensorFault !== sensorFault) {

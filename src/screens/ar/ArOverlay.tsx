@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Scroller } from '@/components/Scroller';
 import { SkyControl } from '@/components/SkyControl';
 import { useArStore } from '@/stores/ar.store';
 import { useLocationStore } from '@/stores/location.store';
@@ -17,9 +19,13 @@ export function ArOverlay(): ReactElement | null {
 
   return (
     <>
-      <SkyControl name="ar-notices" className="mb-auto max-w-full gap-2">
-        <SensorNotice />
-        <CameraNotice />
+      <SkyControl name="ar-notices" className="mb-auto max-w-full shrink">
+        <Scroller>
+          <View className="gap-2">
+            <SensorNotice />
+            <CameraNotice />
+          </View>
+        </Scroller>
       </SkyControl>
       {steering && (
         <SkyControl name="ar-chips" className="max-w-full items-center">

@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { endSteering, followSensors, requestCamera, useArStore } from '@/stores/ar.store';
+import { endSteering, followCamera, followSensors, useArStore } from '@/stores/ar.store';
 import { useLocationStore } from '@/stores/location.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useViewStore } from '@/stores/view.store';
@@ -32,9 +32,7 @@ export function useArSession(): boolean {
   useEffect(() => (on ? () => endSteering() : undefined), [on]);
   useEffect(() => (visible ? followSensors(site) : undefined), [visible, site]);
   // Not tied to `visible`: Android's prompt sends the app to the background, which would ask again.
-  useEffect(() => {
-    if (wantsFeed) void requestCamera();
-  }, [wantsFeed]);
+  useEffect(() => (wantsFeed ? followCamera() : undefined), [wantsFeed]);
   useEffect(() => useArStore.setState({ feedShowing }), [feedShowing]);
 
   return visible;

@@ -24,6 +24,8 @@ export interface Device {
   attitude(field: GeomagneticField, listener: (reading: AttitudeReading) => void): () => void;
   /** Asks the user if the system has no answer on record. */
   cameraPermission(): Promise<CameraPermission>;
+  /** Reports answers given outside the app, without a prompt, until the result is called. */
+  watchCameraPermission(listener: (permission: CameraPermission) => void): () => void;
   /** Aborting the signal ends the search, which then gives `timeout`. */
   location(signal?: AbortSignal): Promise<LocationResult>;
 }

@@ -16,5 +16,6 @@ export const scriptedDevice = (script: DeviceScript): Device => ({
     return () => timers.forEach((timer) => clearTimeout(timer));
   },
   cameraPermission: async () => script.cameraPermission,
+  watchCameraPermission: () => () => undefined,
   location: async () => script.location,
 });

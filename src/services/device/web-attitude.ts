@@ -22,7 +22,14 @@ function attitudeOf(event: DeviceOrientationEvent, declinationDeg: number): Atti
   };
 }
 
+/** Safari sends no events until asked, and can be asked only just after a tap. */
+function askForMotion(): void {
+  const events = window.DeviceOrientationEvent as { requestPermission?(): Promise<unknown> };
+  events?.requestPermission?.().catch(() => undefined); // A refusal shows as silence.
+}
+
 export const watchWebAttitude: Device['attitude'] = (field, listener) => {
+  askForMotion();
   let latest: Attitude | null = null;
   const onOrientation = (event: DeviceOrientationEvent): void => {
     // The relative event serves only until one that knows north has come.
