@@ -24,7 +24,13 @@ export const useGpsStore = create<GpsState>(() => ({ locating: false, refusal: n
 export async function locateByGps(): Promise<void> {
   if (useGpsStore.getState().locating) return;
   useGpsStore.setState({ locating: true, refusal: null });
-  const answer = await device.location();
+  // A cold fix can take a minute, and must not undo a place that the user chooses meanwhile.
+  const search = new AbortController();
+  const unsubscribe = useLocationStore.subscribe(({ site }, previous) => {
+    if (site && site !== previous.site) search.abort();
+  });
+  const answer = await device.location(search.signal);
+  unsubscribe();
   if ('site' in answer) {
     const { latDeg: lat, lonDeg: lon, elevM } = answer.site;
     // A fix from an aircraft, or with a wild height, still gives the right sky.
@@ -34,6 +40,6 @@ export async function locateByGps(): Promise<void> {
   }
   useGpsStore.setState({
     locating: false,
-    refusal: 'refusal' in answer ? REFUSALS[answer.refusal] : null,
+    refusal: 'refusal' in answer && !search.signal.aborted ? REFUSALS[answer.refusal] : null,
   });
 }
