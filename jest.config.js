@@ -8,7 +8,6 @@ const shared = {
     '^@assets/(.*)$': '<rootDir>/assets/$1',
   },
 };
-const seededProperties = '<rootDir>/test/seed-properties.js';
 
 module.exports = {
   testTimeout: 120000, // A cold cache transforms React Native inside the first test.
@@ -17,7 +16,7 @@ module.exports = {
       ...shared,
       displayName: 'pure',
       testMatch: ['**/*.test.ts'],
-      setupFiles: [seededProperties],
+      setupFiles: ['<rootDir>/test/seed-properties.js'],
       transform: {
         '\\.[jt]s$': [
           'babel-jest',
@@ -31,20 +30,14 @@ module.exports = {
     },
     {
       ...shared,
-      displayName: 'react-native',
-      preset: 'jest-expo',
+      displayName: 'android',
+      preset: 'jest-expo/android',
       testMatch: ['**/*.test.tsx'],
-      testEnvironment: '<rootDir>/test/canvaskit-environment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        '@shopify/react-native-skia/jestSetup.js',
-        '<rootDir>/test/native-setup.js',
-        seededProperties,
-      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/native-setup.js'],
       transform: { '\\.bin$': require.resolve('jest-expo/src/preset/assetFileTransformer.js') },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(@shopify/react-native-skia|nativewind|'),
+        pattern.replace('(?!(', '(?!(nativewind|'),
       ),
     },
   ],

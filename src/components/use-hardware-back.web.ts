@@ -1,0 +1,2 @@
+/** A browser's Back belongs to the router. */
+export function useHardwareBack(): void {}
