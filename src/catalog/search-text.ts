@@ -39,7 +39,11 @@ export function readingsOf(query: string): string[] {
 
 /** The star id meant by "hip 32349", "TYC 5949 2777 1", "tyc5949-2777" or "5949-2777-1". */
 export function starIdIn(query: string): string | null {
-  const parts: string[] = query.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
+  const parts: string[] =
+    query
+      .normalize('NFKD')
+      .toLowerCase()
+      .match(/[a-z]+|\d+/g) ?? [];
   const match = /^(?:hip (\d+)|(?:(?:tyc|tycho) )?(\d+) (\d+)(?: (\d+))?)$/.exec(parts.join(' '));
   if (!match) return null;
   if (match[1]) return `HIP${Number(match[1])}`;

@@ -34,10 +34,15 @@ test.each([
   [' 2027 ', 2027],
   ['−3000', -3000],
   ['763 bc', -762],
+  ['763 B.C.E.', -762],
+  ['AD 50', 50],
+  ['1054 CE', 1054],
+  ['２０２７', 2027],
 ])('the year "%s" is %s', (text, value) => expect(parseYear(text)).toEqual({ value }));
 
-test.each(['', '3001', '0 BC', '-5 BC', '20.5', 'soon'])('the year "%s" is refused', (text) =>
-  expect(parseYear(text)).toEqual({ cause: expect.any(String) }),
+test.each(['', '3001', '0 BC', '-5 BC', 'AD 5 BC', '20.5', 'soon'])(
+  'the year "%s" is refused',
+  (text) => expect(parseYear(text)).toEqual({ cause: expect.any(String) }),
 );
 
 test('the years 1800 to 2200 are precise', () => {

@@ -3,6 +3,7 @@ import { MS_PER_DAY } from '@/astro/time';
 import { parseWhole, type Typed } from '@/astro/typed-number';
 
 const YEAR_LIMIT = 3000;
+const ERA = /\bA\.?D\.?(?=[\s\d])|(?:A\.?D|B\.?C(?:\.?E)?|C\.?E)\.?\s*$/i;
 const PRECISE_FROM_MS = Date.UTC(1800, 0, 1);
 const PRECISE_UNTIL_MS = Date.UTC(2201, 0, 1);
 
@@ -25,14 +26,13 @@ export function shiftDays(utcMs: number, days: number, zone: TimeZoneChoice): nu
   return utcMsFromCivil(civilFromUtcMs(wallMs, 'utc'), zone);
 }
 
-/** An astronomical year, from `2027`, `−762` or `763 BC`. */
+/** An astronomical year, from `2027`, `−762`, `763 BC` or `AD 50`. */
 export function parseYear(text: string): Typed {
-  const digits = text.replace(/\s*BCE?\s*$/i, '');
-  const typed = parseWhole(digits);
+  const era = ERA.exec(text)?.[0];
+  const typed = parseWhole(text.replace(ERA, ''));
   if ('cause' in typed) return typed;
-  const beforeChrist = digits !== text;
-  if (beforeChrist && typed.value < 1) return { cause: 'Years BC count from 1, with no sign.' };
-  const year = beforeChrist ? 1 - typed.value : typed.value;
+  if (era && typed.value < 1) return { cause: 'Years BC and AD count from 1, with no sign.' };
+  const year = era && /b/i.test(era) ? 1 - typed.value : typed.value;
   return Math.abs(year) <= YEAR_LIMIT
     ? { value: year }
     : { cause: `Must be between −${YEAR_LIMIT} and ${YEAR_LIMIT}.` };
