@@ -18,7 +18,9 @@ test('acceptance check 7: the Perseids are listed in August, and a tap goes to t
     expect(Math.hypot(azDeg - 51.76, altDeg - 57.13)).toBeLessThan(1);
   }).toPass();
   await page.getByRole('button', { name: 'Calendar' }).click();
-  await expect(page.getByText(/Showers active on 13 Aug 2027/)).toBeVisible();
+  await expect(page.getByTestId('day-note')).toHaveText(
+    /On 13 Aug 2027 the Moon is 8\d% lit.*active:.*Perseids/,
+  );
 });
 
 test('the calendar says what it lacks without a location and after 2100', async ({ page }) => {

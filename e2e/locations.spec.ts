@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from './support';
+import { expect, openApp, setFontScale, test } from './support';
 
 const TIME = '2027-01-15T21:00:00Z';
 const SIRIUS = `/object/HIP32349?time=${TIME}&twinkle=0`;
@@ -118,4 +118,28 @@ test('a failed save shows an error and keeps what was typed', async ({ page }) =
   await expect(page.getByTestId('toast')).toContainText('Could not save the location');
   await expect(field(page, 'Latitude')).toHaveValue('48');
   await expect(rows(page)).toHaveCount(0);
+});
+
+test('a refused save scrolls to the first wrong field', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/locations');
+  await setFontScale(page, 2);
+  await field(page, 'Elevation').fill('high');
+  await press(page, 'Save location');
+  await expect(page.getByRole('alert')).toHaveCount(3);
+  await expect(field(page, 'Latitude')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a change of screen does not prolong a message', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, '/settings');
+  await page.getByRole('button', { name: /^Locations/ }).click();
+  await page.clock.pauseAt(Date.now() + 600_000);
+  await enter(page, '48', '11');
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await page.clock.fastForward(3000);
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.clock.fastForward(1500);
+  await expect(page.getByTestId('toast')).toBeHidden();
 });

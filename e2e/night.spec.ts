@@ -24,7 +24,7 @@ for (const route of ROUTES) {
   test(`acceptance check 8: ${route} is all red at night`, async ({ page }) => {
     await openApp(page, `${route}?${SKY}&night=1&object=M31`);
     await expect(page.getByRole('button').first()).toBeVisible();
-    if (await page.getByTestId('place-chip').isVisible()) {
+    if (await page.getByTestId('time-chip').isVisible()) {
       await expect(page.getByTestId('sky')).toHaveAttribute('aria-busy', 'false', {
         timeout: 30_000,
       });
@@ -73,4 +73,21 @@ test('acceptance check 8: night mode outlasts a restart, with keys, errors and m
   await page.getByRole('button', { name: 'Delete Hi' }).click();
   await expect(page.getByText('Delete Hi?')).toBeVisible();
   await expectOnlyRed(page);
+});
+
+test('the night keys open with Search and edit at the caret', async ({ page }) => {
+  await openApp(page, `/search?${SKY}&night=1`);
+  const field = page.getByRole('textbox');
+  await pressKeys(page, ['m', '3', '1']);
+  await expect(field).toHaveValue('m31');
+  await field.press('ArrowLeft');
+  await pressKeys(page, ['Backspace', '1', '0']);
+  await expect(field).toHaveValue('m101');
+  await expect(page.getByTestId('search-result')).toBeInViewport({ ratio: 0.99 });
+
+  await page.getByRole('button', { name: 'Clear text' }).click();
+  await pressKeys(page, ['m', '1', '3']);
+  await page.getByTestId('search-result').click();
+  await expect(page.getByTestId('target-chip')).toContainText('M13');
+  await expect(page.getByTestId('keypad')).toBeHidden();
 });

@@ -1,4 +1,5 @@
-import { expect, openApp, test } from './support';
+import { expect, openApp, screenshotPixels, setFontScale, test } from './support';
+import { openSky, skyAtRest } from './support/sky';
 
 const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
 
@@ -15,6 +16,40 @@ test('the object sheet gives the details and sets and clears the target', async 
   await openApp(page, `/object/M31?${SKY}`);
   await sheet.getByRole('button', { name: 'Clear target' }).click();
   await expect(sheet.getByRole('button', { name: 'Set as target' })).toBeVisible();
+});
+
+test('Settings can give coordinates in decimal degrees', async ({ page }) => {
+  await openApp(page, '/settings');
+  await page.getByRole('radio', { name: 'Decimal degrees' }).click();
+  await openApp(page, `/object/M31?${SKY}`);
+  await expect(page.getByTestId('fact-RA / Dec (J2000)')).toContainText(/10\.68\d\d°\s41\.26\d\d°/);
+});
+
+test('sky labels keep their size when Settings says not to scale them', async ({ page }) => {
+  async function labelPixels(): Promise<number> {
+    const { data, width } = await screenshotPixels(page);
+    let count = 0;
+    for (let at = 4 * 250 * width; at < 4 * 650 * width; at += 4) {
+      if (data[at + 1] > 130 && data[at + 1] > data[at] + 25 && data[at + 1] > data[at + 2])
+        count++;
+    }
+    return count;
+  }
+  await openSky(page, 'lat=48&lon=11&time=2027-01-01T00:00:00Z&target=M44&fov=14&lines=0');
+  await setFontScale(page, 2);
+  await expect(page.getByTestId('time-chip').getByText('Not live', { exact: true })).toHaveCSS(
+    'font-size',
+    '26px',
+  );
+  await skyAtRest(page);
+  const scaled = await labelPixels();
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Scale sky labels' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await skyAtRest(page);
+  await expect.poll(labelPixels).toBeLessThan(scaled / 2);
+  expect(await labelPixels()).toBeGreaterThan(0);
 });
 
 test('a Tycho id is looked up in the star files', async ({ page }) => {

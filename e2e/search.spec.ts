@@ -7,14 +7,31 @@ test('a tap on M31 makes it the target and turns the view', async ({ page }) => 
   await openApp(page, `/?${SKY}&az=200&alt=60`);
   await page.getByRole('button', { name: 'Search' }).click();
   await expect(page.getByRole('heading', { name: 'Best to see now' })).toBeVisible();
-  await page.getByLabel('Name or catalog id').fill('m 31');
+  await expect(page.getByLabel('Name or catalog id')).toBeFocused();
+  await page.keyboard.type('m 31');
   const row = page.getByTestId('search-result');
   await expect(row).toHaveCount(1);
-  await expect(row).toHaveText(/^M31Andromeda Galaxy · Spiral galaxy · mag.3\.\dUp now/);
+  await expect(row).toHaveText(/^M31 Andromeda GalaxySpiral galaxy · mag.3\.\dUp now/);
   await expect(row.getByTestId('altitude-curve')).toBeVisible();
   await row.click();
   await expect(page.getByTestId('target-chip')).toContainText('M31');
   await expect.poll(async () => (await viewedField(page)).azDeg).toBeLessThan(70);
+});
+
+test('by day Search offers tonight, and its field stays in sight', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/search?lat=48&lon=11&time=2027-01-06T12:00:00Z&twinkle=0');
+  const rows = page.getByTestId('search-result');
+  const field = page.getByLabel('Name or catalog id');
+  await expect(rows.filter({ hasText: 'Pleiades' })).toContainText('At nightfall');
+  await rows.last().scrollIntoViewIfNeeded();
+  await expect(field).toBeInViewport();
+
+  await field.fill('globular');
+  await expect(rows.first()).toContainText('Globular cluster');
+  await expect(rows.first()).toBeInViewport({ ratio: 0.99 });
+  await page.getByRole('button', { name: 'Clear text' }).click();
+  await expect(page.getByRole('heading', { name: 'Tonight' })).toBeVisible();
 });
 
 test('Tycho ids are found, and a miss says so', async ({ page }) => {

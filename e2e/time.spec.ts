@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './support';
+import { expect, openApp, setFontScale, test } from './support';
 
 test('the Time sheet picks, steps, plays and returns to now', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
@@ -33,4 +33,19 @@ test('the Time sheet picks, steps, plays and returns to now', async ({ page }) =
   await press('Now');
   await expect(sheet).toContainText('Live ·');
   await expect(page.getByTestId('time-chip')).not.toContainText('Not live');
+});
+
+test('the Time sheet leaves room for its controls at double text size', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/?lat=48&lon=11&twinkle=0&atmosphere=0');
+  await setFontScale(page, 2);
+  await page.getByTestId('time-chip').click();
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  for (const name of ['Now', 'Next day', 'Previous minute', 'Step forward']) {
+    await expect(button(name)).toBeInViewport({ ratio: 0.9 });
+  }
+  await page.getByRole('textbox', { name: 'Year' }).fill('AD 1054');
+  await button('Go').click();
+  await expect(page.getByTestId('sheet')).toContainText('1054 (Julian)');
+  await expect(button('Now')).toBeInViewport({ ratio: 0.99 });
 });

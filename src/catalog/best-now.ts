@@ -1,7 +1,7 @@
 import { bodyAt } from '@/astro/bodies';
 import type { SkyFrame } from '@/astro/frames';
 import type { BodyId } from '@/astro/locus';
-import { altitudesDeg } from '@/astro/night';
+import { altitudesDeg, nightAt } from '@/astro/night';
 
 import { CONSTELLATIONS } from './constellations';
 import { MESSIER_OBJECTS } from './messier';
@@ -12,20 +12,24 @@ import type { SkyObject } from './sky-object';
 /** Tuned: how much brighter than the limit an object must be to be easy to find. */
 const EASY_MARGIN_MAG = 0.5;
 const BRIGHT_PLANETS: readonly BodyId[] = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'];
+/** The end of nautical twilight, when the constellations are out. */
+const DARK_SUN_ALT_DEG = -12;
 const THINNEST_VISIBLE_MOON = 0.02;
 
 export const magnitudeAt = (object: SkyObject, frame: SkyFrame): number | null =>
   typeof object.locus === 'string' ? bodyAt(object.locus, frame).vmag : object.vmag;
 
-/** Tuned: the faintest magnitude that shows, from Venus by day to the site's limit at night. */
+/** Tuned: the faintest magnitude that shows, from Venus by day to 4 under a full Moon. */
 function faintestVisibleMag(frame: SkyFrame, limitMag: number): number {
   if (!frame.site) return limitMag;
   const sunAltDeg = altitudesDeg('sun', [frame])[0]!;
-  return Math.min(limitMag, Math.max(-3.5, -2 - 0.6 * sunAltDeg));
+  const moonUp = altitudesDeg('moon', [frame])[0]! > 0;
+  const moonlitMag = moonUp ? 7 - 3 * bodyAt('moon', frame).illuminatedFraction : Infinity;
+  return Math.min(limitMag, moonlitMag, Math.max(-3.5, -2 - 0.6 * sunAltDeg));
 }
 
 /**
- * What a beginner can find by eye at this moment: the Moon and planets, then deep-sky objects, stars
+ * What a beginner can find by eye at this moment: the Moon and planets, then stars, deep-sky objects
  * and constellations. Never the Sun. Without a site, the horizon and daylight are left out of it.
  */
 export function bestToSee(frame: SkyFrame, limitMag: number): SkyObject[] {
@@ -48,8 +52,16 @@ export function bestToSee(frame: SkyFrame, limitMag: number): SkyObject[] {
       5,
       6,
     ),
-    ...pick(MESSIER_OBJECTS, 20, 5),
     ...pick(namedStars().slice(0, 25), 15, 3),
+    ...pick(MESSIER_OBJECTS, 20, 5),
     ...pick(wellKnown, 40, 3),
   ];
+}
+
+/** The coming evening's first dark moment, to half an hour. Null once past, or if there is none. */
+export function nightfallAfter({ utcMs, site }: SkyFrame): SkyFrame | null {
+  if (!site) return null;
+  const { frames } = nightAt(utcMs, site);
+  const dark = frames[altitudesDeg('sun', frames).findIndex((deg) => deg <= DARK_SUN_ALT_DEG)];
+  return dark && dark.utcMs > utcMs ? dark : null;
 }

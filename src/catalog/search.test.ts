@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { skyFrameAt } from '@/astro/frames';
 import { isUp } from '@/astro/rise-set';
 
-import { bestToSee } from './best-now';
+import { bestToSee, nightfallAfter } from './best-now';
 import { CONSTELLATIONS } from './constellations';
 import { MESSIER_OBJECTS } from './messier';
 import { namedStars } from './named-stars';
@@ -32,6 +32,7 @@ test.each([
   ['hip 32349', 'HIP32349'],
   ['TYC 5949 2777 1', 'TYC5949-2777-1'],
   ['tyc5949-02777', 'TYC5949-2777-1'],
+  ['ＨＩＰ ３２３４９', 'HIP32349'],
   ['north star', 'HIP11767'],
   ['big dipper', 'UMa'],
   [' the Moon ', 'moon'],
@@ -77,6 +78,22 @@ describe('best to see', () => {
   test('a winter night has its showpieces, all of them up', () => {
     expect(idsAt(22, 6.5)).toEqual(expect.arrayContaining(['jupiter', 'M45', 'M42', 'HIP32349']));
     expect(bestToSee(frameAt(22), 6.5).every(({ locus }) => isUp(locus, frameAt(22)))).toBe(true);
+  });
+
+  test('nightfall is offered by day only, and not under the midnight Sun', () => {
+    // The Sun reaches −12° there at about 16:54 UTC.
+    const nightfall = nightfallAfter(frameAt(10))!;
+    expect(nightfall.utcMs).toBeGreaterThan(Date.UTC(2027, 0, 6, 16, 45));
+    expect(nightfall.utcMs).toBeLessThan(Date.UTC(2027, 0, 6, 17, 30));
+    expect([22, 6].map((hour) => nightfallAfter(frameAt(hour)))).toEqual([null, null]);
+    const tromso = { latDeg: 69.65, lonDeg: 18.96, elevM: 0 };
+    expect(nightfallAfter(skyFrameAt(Date.UTC(2026, 5, 21, 12), tromso))).toBeNull();
+  });
+
+  test('a full Moon leaves out faint objects', () => {
+    const ids = idsAt(16 * 24 + 22, 6.5);
+    expect(ids).toEqual(expect.arrayContaining(['moon', 'M45']));
+    expect(ids).not.toContain('M42');
   });
 
   test('a city sky leaves out faint objects', () => expect(idsAt(22, 4)).not.toContain('M42'));

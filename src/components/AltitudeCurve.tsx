@@ -38,7 +38,7 @@ const Plot = memo(function Plot({ locus, night, widthPt, heightPt }: PlotProps):
             width: (to - from) * widthPt,
             height: heightPt,
             backgroundColor: palette.line,
-            opacity: 0.35,
+            opacity: 0.3,
           }}
         />
       ))}

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useSettingsStore } from '@/stores/settings.store';
+
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
+import { useLargeText } from './typography';
 
 const FILLS = { primary: 'bg-primary', secondary: 'bg-raised', danger: 'bg-danger' };
 
@@ -24,13 +27,17 @@ export function Button({
   className = '',
   ...touchable
 }: ButtonProps): ReactElement {
+  const nightMode = useSettingsStore((settings) => settings.nightMode);
+  const largeText = useLargeText();
+  const nightBorder = variant === 'primary' ? 'border-accent' : 'border-line';
+  const border = nightMode ? nightBorder : 'border-transparent';
   return (
     <Touchable
       aria-label={label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${FILLS[variant]} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${FILLS[variant]} ${border} ${className}`}
       {...touchable}
     >
-      {icon && <Icon name={icon} size={20} />}
+      {icon && !largeText && <Icon name={icon} size={20} />}
       <Label variant="strong" className="shrink text-center">
         {label}
       </Label>

@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 import { OVER_SKY_MAX_SCALE } from './typography';
 
 interface ChipProps {
-  label: string;
+  /** Left out where there is room only for the icon or the badge. */
+  label?: string;
   icon?: IconName;
   /** The icon's colour. */
   tone?: ColorToken;
@@ -32,23 +33,26 @@ export function Chip({
   clear,
   testID,
 }: ChipProps): ReactElement {
-  const row = `min-h-11 shrink flex-row items-center gap-1.5 pl-3 ${clear ? '' : 'pr-3'}`;
+  const row = `min-h-11 shrink flex-row items-center justify-center gap-1.5 py-2 pl-3 ${clear ? '' : 'pr-3'}`;
   const content = (
     <>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Label variant="caption" maxScale={OVER_SKY_MAX_SCALE} numberOfLines={1} className="shrink">
-        {label}
-      </Label>
-      {badge && (
-        <Label variant="caption" tone="warning" className="shrink-0" maxScale={OVER_SKY_MAX_SCALE}>
-          {badge}
+      {(label || badge) && (
+        <Label variant="caption" maxScale={OVER_SKY_MAX_SCALE} numberOfLines={3} className="shrink">
+          {label}
+          {label && badge && ' '}
+          {badge && (
+            <Label variant="caption" tone="warning" maxScale={OVER_SKY_MAX_SCALE}>
+              {badge}
+            </Label>
+          )}
         </Label>
       )}
     </>
   );
   return (
     <View testID={testID} className="max-w-full flex-row">
-      <View className="absolute inset-x-0 inset-y-1.5 rounded-full bg-panel/90" />
+      <View className="absolute inset-x-0 inset-y-1.5 rounded-panel border border-edge bg-panel/90" />
       {onPress ? (
         <Touchable aria-label={accessibilityLabel} onPress={onPress} className={row}>
           {content}

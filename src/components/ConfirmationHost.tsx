@@ -6,6 +6,7 @@ import { useNoticeStore } from '@/stores/notice.store';
 import { Button } from './Button';
 import { Label } from './Label';
 import { Theme } from './Theme';
+import { TITLE_MAX_SCALE } from './typography';
 
 /** Asks before a deletion. The system's alert would be a bright box at night. */
 export function ConfirmationHost(): ReactElement | null {
@@ -21,13 +22,13 @@ export function ConfirmationHost(): ReactElement | null {
       onRequestClose={() => answer(false)}
     >
       <Theme>
-        <View className="flex-1 items-center justify-center bg-well/70 p-6">
+        <View className="flex-1 items-center justify-center bg-well/80 p-4">
           <View
             testID="confirmation"
             className="max-h-full w-full max-w-[360px] gap-4 rounded-panel border border-line bg-panel p-4"
           >
             <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-2">
-              <Label role="heading" variant="title">
+              <Label role="heading" variant="title" maxScale={TITLE_MAX_SCALE}>
                 {title}
               </Label>
               <Label tone="muted">{message}</Label>

@@ -14,7 +14,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="items-center gap-3 px-4 py-8">
+    <View className="items-center gap-3 py-6">
       <Icon name={icon} size={40} tone="muted" />
       <Label variant="heading" className="text-center">
         {title}

@@ -3,14 +3,22 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
-import { KEYPAD_CHARACTERS, useKeypad } from './keypad-state';
+import { useKeypad } from './keypad-state';
 import { Label } from './Label';
+import { erase, insert } from './text-edit';
 import { Touchable } from './Touchable';
-import { OVER_SKY_MAX_SCALE } from './typography';
+import { useHardwareBack } from './use-hardware-back';
 import { useLandscape } from './use-landscape';
 
 const MIN_KEY_PT = 44;
+/** The largest letter that fits the smallest key. */
+const KEY_MAX_SCALE = 1.4;
 const PORTRAIT_COLUMNS = 7;
+
+/** Every layout ends with these, so that a thumb finds them in the same place. */
+const NUMBER_CHARACTERS = '1234567890.-';
+/** With Shift for text, each fills whole rows of seven. */
+const OTHER_CHARACTERS = { text: 'abcdefghijklmnopqrstuvwxyz ', coordinate: "NSEW°' ", number: '' };
 
 interface KeyProps {
   name: string;
@@ -21,13 +29,10 @@ interface KeyProps {
 
 function Key({ name, widthPt, onPress, children }: KeyProps): ReactElement {
   return (
-    <Touchable
-      aria-label={name}
-      onPress={onPress}
-      style={{ width: widthPt }}
-      className="items-center justify-center rounded-control border-2 border-page bg-raised"
-    >
-      {children}
+    <Touchable aria-label={name} onPress={onPress} style={{ width: widthPt }} className="p-0.5">
+      <View className="grow items-center justify-center rounded-control border border-edge bg-raised">
+        {children}
+      </View>
     </Touchable>
   );
 }
@@ -42,52 +47,59 @@ export function Keypad(): ReactElement | null {
   const roomPt = useWindowDimensions().width - left - right;
   const landscape = useLandscape();
   const [shifted, setShifted] = useState(false);
+  useHardwareBack(target?.finish);
   if (!target) return null;
 
   const columns = landscape
     ? Math.min(2 * PORTRAIT_COLUMNS, Math.floor(roomPt / MIN_KEY_PT))
     : PORTRAIT_COLUMNS;
   const widthPt = Math.floor(roomPt / columns);
-  const characters = KEYPAD_CHARACTERS[target.layout];
-  const type = (character: string): void => {
-    target.edit((text) => text + character);
-    setShifted(false);
-  };
-  const erase = (): void => target.edit((text) => Array.from(text).slice(0, -1).join(''));
+  const others = OTHER_CHARACTERS[target.layout];
+
+  const keysOf = (characters: string): ReactElement[] =>
+    Array.from(characters, (character, index) => (
+      <Key
+        key={index}
+        name={character === ' ' ? 'Space' : character}
+        widthPt={widthPt}
+        onPress={() => {
+          target.edit(insert(character));
+          setShifted(false);
+        }}
+      >
+        {character === ' ' ? (
+          <Icon name="keyboard-space" />
+        ) : (
+          <Label variant="title" maxScale={KEY_MAX_SCALE}>
+            {character}
+          </Label>
+        )}
+      </Key>
+    ));
 
   return (
     <View
       testID="keypad"
-      className="flex-row flex-wrap justify-center border-t border-line bg-page pt-1"
+      className="border-t border-line bg-page pt-1"
       style={{ paddingLeft: left, paddingRight: right, paddingBottom: bottom }}
     >
-      {Array.from(shifted ? characters.toUpperCase() : characters, (character, index) => (
-        <Key
-          key={index}
-          name={character === ' ' ? 'Space' : character}
-          widthPt={widthPt}
-          onPress={() => type(character)}
-        >
-          {character === ' ' ? (
-            <Icon name="keyboard-space" />
-          ) : (
-            <Label variant="title" maxScale={OVER_SKY_MAX_SCALE}>
-              {character}
-            </Label>
-          )}
+      <View className="flex-row flex-wrap justify-center">
+        {keysOf(shifted ? others.toUpperCase() : others)}
+        {target.layout === 'text' && (
+          <Key name="Shift" widthPt={widthPt} onPress={() => setShifted(!shifted)}>
+            <Icon name={shifted ? 'arrow-up-bold' : 'arrow-up-bold-outline'} />
+          </Key>
+        )}
+      </View>
+      <View className="flex-row flex-wrap justify-center">
+        {keysOf(NUMBER_CHARACTERS)}
+        <Key name="Backspace" widthPt={widthPt} onPress={() => target.edit(erase)}>
+          <Icon name="backspace-outline" />
         </Key>
-      ))}
-      {target.layout === 'text' && (
-        <Key name="Shift" widthPt={widthPt} onPress={() => setShifted(!shifted)}>
-          <Icon name={shifted ? 'arrow-up-bold' : 'arrow-up-bold-outline'} />
+        <Key name="Hide keys" widthPt={widthPt} onPress={target.finish}>
+          <Icon name="keyboard-close" />
         </Key>
-      )}
-      <Key name="Backspace" widthPt={widthPt} onPress={erase}>
-        <Icon name="backspace-outline" />
-      </Key>
-      <Key name="Hide keys" widthPt={widthPt} onPress={target.finish}>
-        <Icon name="keyboard-close" />
-      </Key>
+      </View>
     </View>
   );
 }

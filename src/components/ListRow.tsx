@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
+import { useLargeText } from './typography';
 
 interface ListRowProps {
   title: string;
@@ -25,16 +26,22 @@ export function ListRow({
   trailing,
   testID,
 }: ListRowProps): ReactElement {
+  const largeText = useLargeText();
   return (
-    <View testID={testID} className="flex-row items-center rounded-control bg-panel">
+    <View
+      testID={testID}
+      className="flex-row items-center rounded-control border border-edge bg-panel"
+    >
       <Touchable
         aria-selected={selected}
         onPress={onPress}
         className="flex-1 flex-row items-center gap-3 px-4 py-3"
       >
-        {icon && <Icon name={icon} tone={selected ? 'accent' : 'muted'} />}
+        {icon && (!largeText || selected !== undefined) && (
+          <Icon name={icon} tone={selected ? 'accent' : 'muted'} />
+        )}
         <RowText title={title} detail={detail} />
-        {!trailing && <Icon name="chevron-right" tone="muted" />}
+        {!trailing && !largeText && <Icon name="chevron-right" tone="muted" />}
       </Touchable>
       {trailing}
     </View>

@@ -26,13 +26,14 @@ export function LocationPrompt(): ReactElement {
         <Button
           label={locating ? 'Locating…' : 'Use GPS'}
           icon="crosshairs-gps"
+          variant={refusal ? 'secondary' : 'primary'}
           className="grow"
           disabled={locating}
           onPress={locateByGps}
         />
         <Button
           label="Enter manually"
-          variant="secondary"
+          variant={refusal ? 'primary' : 'secondary'}
           className="grow"
           onPress={() => router.push('/locations')}
         />

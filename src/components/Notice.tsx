@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
-import { OVER_SKY_MAX_SCALE } from './typography';
+
+/** A notice that can be dismissed lies over the sky, which it should not fill. */
+const DISMISSIBLE_MAX_SCALE = 1.5;
 
 interface NoticeProps {
   message: string;
@@ -25,7 +27,10 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const warns = tone === 'warning';
   return (
-    <View testID={testID} className="max-w-full flex-row items-start rounded-control bg-raised">
+    <View
+      testID={testID}
+      className="max-w-full flex-row items-start rounded-control border border-edge bg-raised"
+    >
       <View className="shrink grow gap-3 p-3">
         <View className="flex-row items-center gap-2">
           <Icon
@@ -33,7 +38,12 @@ export function Notice({
             size={20}
             tone={warns ? 'warning' : 'muted'}
           />
-          <Label role="alert" variant="caption" maxScale={OVER_SKY_MAX_SCALE} className="shrink">
+          <Label
+            role="alert"
+            variant="caption"
+            maxScale={onDismiss && DISMISSIBLE_MAX_SCALE}
+            className="shrink"
+          >
             {message}
           </Label>
         </View>

@@ -22,7 +22,7 @@ export function Segmented<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap gap-1 rounded-control bg-panel p-1"
+      className="flex-row flex-wrap gap-1 rounded-control border border-edge bg-panel p-1"
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -32,6 +32,7 @@ export function Segmented<Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
+            style={options.length === 2 && { minWidth: '48%' }}
             className={`grow items-center justify-center rounded-control border px-2 py-1 ${chosen ? 'border-accent bg-primary' : 'border-panel'}`}
           >
             <Label variant="strong" tone={chosen ? 'ink' : 'muted'} className="text-center">

@@ -29,9 +29,9 @@ export function Stepper({
     onChange(Math.min(max, Math.max(min, onGrid)));
   };
   return (
-    <View className="flex-row flex-wrap items-center justify-between rounded-control bg-panel py-1 pl-4 pr-1">
+    <View className="flex-row flex-wrap items-center justify-between rounded-control border border-edge bg-panel py-1 pl-4 pr-1">
       <Label className="shrink">{label}</Label>
-      <View className="flex-row items-center">
+      <View className="ml-auto flex-row items-center">
         <IconButton
           icon="minus"
           label={`Decrease ${label}`}

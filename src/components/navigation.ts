@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 
 import { useViewStore } from '@/stores/view.store';
 
-/** Opens an object's details. One that is already open is replaced, so Back leads to the sky. */
-export function openObject(id: string): void {
-  const href = `/object/${encodeURIComponent(id)}`;
+/** A sheet that is already open is replaced, so that Back leads to the sky. */
+export function openFromSky(href: string): void {
   if (useViewStore.getState().sheetRect) router.replace(href);
   else router.push(href);
 }
+
+export const openObject = (id: string): void => openFromSky(`/object/${encodeURIComponent(id)}`);
 
 export const backToSky = (): void => router.dismissTo('/');
 

@@ -5,9 +5,11 @@ const DAY_PALETTE = {
   panel: '#171717',
   raised: '#262626',
   well: '#000000',
+  edge: '#262626',
   line: '#404040',
   ink: '#ffffff',
   muted: '#a3a3a3',
+  hint: '#8a8a8a',
   accent: '#4ade80',
   primary: '#166534',
   danger: '#991b1b',
@@ -18,19 +20,24 @@ const DAY_PALETTE = {
 export type ColorToken = keyof typeof DAY_PALETTE;
 export type Palette = Readonly<Record<ColorToken, string>>;
 
-/** No green or blue, and red just under the limit of 200, since blended edges can round up. */
+/**
+ * No green or blue, and red of at most 200. That leaves little contrast, so all text takes the
+ * full red on a nearly black ground, and outlines stand in for fills.
+ */
 const NIGHT_PALETTE: Palette = {
   page: '#000000',
-  panel: '#0c0000',
-  raised: '#1c0000',
+  panel: '#080000',
+  raised: '#100000',
   well: '#000000',
-  line: '#500000',
-  ink: '#c40000',
-  muted: '#b00000',
-  accent: '#c40000',
-  primary: '#380000',
-  danger: '#380000',
-  warning: '#c40000',
+  edge: '#480000',
+  line: '#700000',
+  ink: '#c80000',
+  muted: '#c80000',
+  hint: '#980000',
+  accent: '#c80000',
+  primary: '#240000',
+  danger: '#240000',
+  warning: '#c80000',
 };
 
 export const usePalette = (): Palette =>

@@ -18,7 +18,12 @@ const VARIANTS = {
 export type TextVariant = keyof typeof VARIANTS;
 
 /** Chips and messages grow no further with the text size, or they would hide the sky. */
-export const OVER_SKY_MAX_SCALE = 1.5;
+export const OVER_SKY_MAX_SCALE = 2;
+/** A title does not scroll away, so it grows only to the size of doubled body text. */
+export const TITLE_MAX_SCALE = 1.6;
+
+/** From here on, what stood side by side is stacked, and ornaments give their room to the text. */
+export const useLargeText = (): boolean => useFontScale() > 1.3;
 
 const LINE_HEIGHT = 1.35;
 

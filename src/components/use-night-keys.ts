@@ -1,9 +1,10 @@
-import { type RefObject, useEffect, useRef } from 'react';
-import type { TextInput, View } from 'react-native';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+import type { TextInput, TextInputProps, View } from 'react-native';
 
 import { useSettingsStore } from '@/stores/settings.store';
 
 import { type KeypadTarget, useKeypad } from './keypad-state';
+import type { TextSelection } from './text-edit';
 
 interface NightKeys {
   nightMode: boolean;
@@ -12,6 +13,7 @@ interface NightKeys {
   openKeys: () => void;
   viewRef: RefObject<View | null>;
   inputRef: RefObject<TextInput | null>;
+  caretProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'>;
 }
 
 /** Joins a field to the app's own keys. They outlast its focus, which a key takes on the web. */
@@ -23,6 +25,9 @@ export function useNightKeys(
   const viewRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const latest = useRef(text);
+  const selected = useRef<TextSelection>({ start: Infinity, end: Infinity });
+  // Held only from a key until the input reports back, so that it never fights a finger.
+  const [placed, setPlaced] = useState<TextSelection>();
   const typing = useKeypad((state) => state.target?.view === viewRef);
 
   useEffect(() => {
@@ -41,7 +46,13 @@ export function useNightKeys(
       target: {
         layout,
         view: viewRef,
-        edit: (change) => latest.current.onChangeText(change(latest.current.value)),
+        edit(change) {
+          const edited = change(latest.current.value, selected.current);
+          inputRef.current?.focus();
+          selected.current = { start: edited.caret, end: edited.caret };
+          setPlaced(selected.current);
+          latest.current.onChangeText(edited.text);
+        },
         finish() {
           inputRef.current?.blur();
           useKeypad.setState({ target: null });
@@ -50,5 +61,13 @@ export function useNightKeys(
     });
   }
 
-  return { nightMode, typing, openKeys, viewRef, inputRef };
+  const caretProps: NightKeys['caretProps'] = {
+    selection: nightMode ? placed : undefined,
+    onSelectionChange({ nativeEvent }) {
+      selected.current = nativeEvent.selection;
+      setPlaced(undefined);
+    },
+  };
+
+  return { nightMode, typing, openKeys, viewRef, inputRef, caretProps };
 }

@@ -12,7 +12,7 @@ const CREDIT_SECTIONS = [...new Set(CREDITS.map(({ section }) => section))];
 
 function CreditCard({ title, credit, licence, note, url }: Credit): ReactElement {
   return (
-    <View className="gap-1 rounded-control bg-panel px-4 py-3">
+    <View className="gap-1 rounded-control border border-edge bg-panel px-4 py-3">
       <Label variant="strong">{title}</Label>
       <Label variant="caption" tone="muted" selectable>
         {[`${credit} · ${licence}`, note, url].filter(Boolean).join('\n')}

@@ -14,7 +14,7 @@ interface DisclosureProps {
 export function Disclosure({ title, children }: DisclosureProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <View className="rounded-control bg-panel">
+    <View className="rounded-control border border-edge bg-panel">
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}

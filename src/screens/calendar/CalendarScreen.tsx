@@ -5,8 +5,7 @@ import { civilFromUtcMs } from '@/astro/civil-time';
 import { ECLIPSE_YEARS } from '@/astro/events/eclipse-years';
 import { listsEclipsesIn } from '@/astro/events/eclipses';
 import { eventsInMonth, type SkyEvent } from '@/astro/events/month';
-import { activeShowers } from '@/astro/events/shower-peaks';
-import { formatDate, formatMonth } from '@/astro/format-time';
+import { formatMonth } from '@/astro/format-time';
 import { MAX_UTC_MS, MIN_UTC_MS } from '@/astro/time';
 import { clamp } from '@/astro/vector';
 import { knownObject } from '@/catalog/objects';
@@ -23,7 +22,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 import { goToTarget } from '@/stores/target.store';
 import { setSimTime, useSimUtcMs } from '@/stores/time.store';
 
-import { eventDetail, eventTitle } from './event-text';
+import { dayNote, eventDetail, eventTitle } from './event-text';
 
 const REFRESH_MS = 60_000;
 const PHASE_ICONS = {
@@ -59,7 +58,6 @@ export function CalendarScreen(): ReactElement {
   const year = Math.floor(shown / 12);
   const month = shown - year * 12 + 1;
   const events = useMemo(() => eventsInMonth(year, month, site, zone), [year, month, site, zone]);
-  const active = shown === skyMonth ? activeShowers(skyUtcMs).map(({ name }) => name) : [];
 
   const step = (months: number, icon: IconName, label: string): ReactElement => (
     <IconButton
@@ -88,6 +86,11 @@ export function CalendarScreen(): ReactElement {
         {step(1, 'chevron-right', 'Next month')}
         {step(12, 'chevron-double-right', 'Next year')}
       </View>
+      {shown === skyMonth && (
+        <Label testID="day-note" tone="muted">
+          {dayNote(skyUtcMs, zone)}
+        </Label>
+      )}
       {!listsEclipsesIn(year) && (
         <Notice
           message={`Eclipses are listed only for ${ECLIPSE_YEARS.first}–${ECLIPSE_YEARS.last}.`}
@@ -104,11 +107,6 @@ export function CalendarScreen(): ReactElement {
           />
         ))}
       </View>
-      {active.length > 0 && (
-        <Label variant="caption" tone="muted">
-          Showers active on {formatDate(skyUtcMs, zone)}: {active.join(', ')}.
-        </Label>
-      )}
       {!site && <LocationPrompt />}
     </Screen>
   );

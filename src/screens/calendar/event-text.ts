@@ -1,6 +1,9 @@
+import { bodyAt } from '@/astro/bodies';
 import type { TimeZoneChoice } from '@/astro/civil-time';
 import type { EclipseEvent, ShowerEvent, SkyEvent } from '@/astro/events/month';
+import { activeShowers } from '@/astro/events/shower-peaks';
 import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { skyFrameAt } from '@/astro/frames';
 
 const PHASE_TITLES = {
   new: 'New Moon',
@@ -18,6 +21,14 @@ const DEPTH_TITLES = {
 const BRIGHT_SKY_SUN_ALT_DEG = -6;
 
 const percent = (fraction: number): string => `${Math.round(fraction * 100)}%`;
+
+/** The Moon and the meteors at the sky's own date, which may fall between two events. */
+export function dayNote(utcMs: number, zone: TimeZoneChoice): string {
+  const lit = percent(bodyAt('moon', skyFrameAt(utcMs, null)).illuminatedFraction);
+  const showers = activeShowers(utcMs).map(({ name }) => name);
+  const meteors = showers.length > 0 ? ` Showers active: ${showers.join(', ')}.` : '';
+  return `On ${formatDate(utcMs, zone)} the Moon is ${lit} lit.${meteors}`;
+}
 
 export function eventTitle(event: SkyEvent): string {
   if (event.kind === 'shower') return `${event.shower.name} peak`;

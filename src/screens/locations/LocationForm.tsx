@@ -1,16 +1,23 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { useKeypad } from '@/components/keypad-state';
+import { hideKeys } from '@/components/keypad-state';
 import { Section } from '@/components/Section';
+import { useLargeText } from '@/components/typography';
+import { useGpsStore } from '@/stores/gps.store';
 import { saveLocation, useLocationStore } from '@/stores/location.store';
 import { showToast } from '@/stores/notice.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
 import { type DraftErrors, EMPTY_DRAFT, type LocationDraft, readDraft } from './location-draft';
+
+const COORDINATES = [
+  { field: 'lat', label: 'Latitude', placeholder: 'e.g. 48.14 N' },
+  { field: 'lon', label: 'Longitude', placeholder: 'e.g. 70.7 W' },
+] as const;
 
 // Outlives the screen, so that going back loses nothing that was typed.
 const useDraft = create<LocationDraft>(() => EMPTY_DRAFT);
@@ -18,6 +25,7 @@ const useDraft = create<LocationDraft>(() => EMPTY_DRAFT);
 export function LocationForm(): ReactElement {
   const draft = useDraft();
   const unit = useSettingsStore((settings) => settings.elevationUnit);
+  const largeText = useLargeText();
   const [errors, setErrors] = useState<DraftErrors>({});
   const [saving, setSaving] = useState(false);
 
@@ -29,8 +37,8 @@ export function LocationForm(): ReactElement {
     setSaving(true);
     if (await saveLocation(result.place)) {
       useDraft.setState(EMPTY_DRAFT);
-      Keyboard.dismiss();
-      useKeypad.getState().target?.finish();
+      useGpsStore.setState({ refusal: null });
+      hideKeys();
       showToast(`Saved ${result.place.name}.`);
     }
     setSaving(false);
@@ -47,19 +55,14 @@ export function LocationForm(): ReactElement {
   });
 
   return (
-    <Section title="Enter a location">
-      <Field
-        label="Latitude"
-        kind="coordinate"
-        placeholder="Such as 48.14 or 33.9 S"
-        {...bind('lat')}
-      />
-      <Field
-        label="Longitude"
-        kind="coordinate"
-        placeholder="Such as 11.58 or 70.7 W"
-        {...bind('lon')}
-      />
+    <Section title="Enter a location" note="It sets your horizon, and stays on this device.">
+      <View className={largeText ? 'gap-2' : 'flex-row gap-3'}>
+        {COORDINATES.map(({ field, ...text }) => (
+          <View key={field} className={largeText ? '' : 'flex-1'}>
+            <Field kind="coordinate" {...text} {...bind(field)} />
+          </View>
+        ))}
+      </View>
       <Field
         label={`Elevation (${unit})`}
         kind="decimal"

@@ -46,14 +46,11 @@ function LocationRow({ location: { id, name, lat, lon, elev_m } }: LocationRowPr
   );
 }
 
-export function SavedLocations(): ReactElement {
+export function SavedLocations(): ReactElement | null {
   const locations = useLocationStore((state) => state.locations);
-  const note =
-    locations.length === 0
-      ? 'None yet. Use GPS or enter a location to see your own horizon. It stays on this device.'
-      : undefined;
+  if (locations.length === 0) return null;
   return (
-    <Section title="Saved locations" note={note}>
+    <Section title="Saved locations">
       {locations.map((location) => (
         <LocationRow key={location.id} location={location} />
       ))}

@@ -28,7 +28,7 @@ export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
   const site = useLocationStore((state) => state.site);
   const frame = skyFrameAt(useSimUtcMs(REFRESH_MS), site);
   const coordinateUnit = useSettingsStore((settings) => settings.coordinateUnit);
-  const { horizon, facts } = factsOf(object, frame, coordinateUnit);
+  const { horizon, facts, coordinates } = factsOf(object, frame, coordinateUnit);
 
   useEffect(() => {
     useViewStore.setState({ selectedId: object.id });
@@ -58,9 +58,10 @@ export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
         )}
         <TargetButton object={object} />
       </View>
-      <FactGrid facts={facts} />
-      {site && <NightDetails locus={object.locus} site={site} utcMs={frame.utcMs} />}
+      {facts.length > 0 && <FactGrid facts={facts} />}
       <PlanningActions objectId={object.id} />
+      {site && <NightDetails locus={object.locus} site={site} utcMs={frame.utcMs} />}
+      <FactGrid facts={coordinates} columns="wide" />
       {!site && <LocationPrompt />}
     </>
   );

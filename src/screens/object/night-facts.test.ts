@@ -17,15 +17,15 @@ test.each([
 ])('the Sun at latitude %d on %s: %s', (latDeg, day, value) => {
   expect(sunFacts(latDeg, 18.96, `${day}T15:00Z`)).toEqual([
     { label: 'Rise and set', value },
-    { label: 'Transit', value: expect.stringMatching(/^10:4\d UTC/) },
+    { label: 'Transit', value: expect.stringMatching(/^10:4\d$/), note: expect.any(String) },
   ]);
 });
 
 test('events are in order, with their dates', () => {
   expect(sunFacts(48, 11, '2027-08-02T22:05Z')).toEqual([
-    { label: 'Transit', value: '11:22 UTC\n2 Aug 2027' },
-    { label: 'Set', value: expect.stringMatching(/^18:\d\d UTC\n2 Aug/) },
-    { label: 'Rise', value: expect.stringMatching(/^03:\d\d UTC\n3 Aug/) },
+    { label: 'Transit', value: '11:22', note: 'UTC\n2 Aug 2027' },
+    { label: 'Set', value: expect.stringMatching(/^18:\d\d$/), note: 'UTC\n2 Aug 2027' },
+    { label: 'Rise', value: expect.stringMatching(/^03:\d\d$/), note: 'UTC\n3 Aug 2027' },
   ]);
 });
 

@@ -17,12 +17,13 @@ export function riseSetFacts(events: RiseSet, zone: TimeZoneChoice): Fact[] {
     ['Transit', transitUtcMs],
     ['Set', setUtcMs],
   ];
-  const facts = times
+  const facts: Fact[] = times
     .flatMap(([label, utcMs]) => (utcMs === null ? [] : [{ label, utcMs }]))
     .sort((a, b) => a.utcMs - b.utcMs)
     .map(({ label, utcMs }) => ({
       label,
-      value: `${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}\n${formatDate(utcMs, zone)}`,
+      value: formatClock(utcMs, zone),
+      note: `${formatOffset(utcMs, zone)}\n${formatDate(utcMs, zone)}`,
     }));
   if (riseUtcMs === null && setUtcMs === null) {
     return [{ label: 'Rise and set', value: upAtStart ? 'Up all day' : 'Does not rise' }, ...facts];

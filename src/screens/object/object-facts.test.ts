@@ -9,8 +9,9 @@ const SYDNEY: Site = { latDeg: -34, lonDeg: 151, elevM: 0 };
 const AUGUST_NIGHT = Date.UTC(2027, 7, 2, 22, 5);
 
 function sheetOf(id: string, site: Site | null = MUNICH, utcMs = AUGUST_NIGHT) {
-  const { horizon, facts } = factsOf(knownObject(id)!, skyFrameAt(utcMs, site));
-  return { horizon, values: Object.fromEntries(facts.map(({ label, value }) => [label, value])) };
+  const { horizon, facts, coordinates } = factsOf(knownObject(id)!, skyFrameAt(utcMs, site));
+  const entries = [...facts, ...coordinates].map(({ label, value }) => [label, value]);
+  return { horizon, values: Object.fromEntries(entries) };
 }
 
 test('a galaxy has its catalog values', () => {

@@ -20,12 +20,15 @@ import type { Settings } from '@/services/records';
 export interface Fact {
   label: string;
   value: string;
+  /** Follows the value in smaller type. */
+  note?: string;
 }
 
 export interface ObjectFacts {
   /** Null without a location. */
   horizon: 'above' | 'below' | null;
   facts: Fact[];
+  coordinates: Fact[];
 }
 
 type CoordinateUnit = Settings['coordinateUnit'];
@@ -80,16 +83,20 @@ export function factsOf(
     horizon: horizontal && (isUp(object.locus, frame) ? 'above' : 'below'),
     facts: [
       ...(horizontal ? horizontalFacts(horizontal) : []),
-      { label: 'RA / Dec (J2000)', value: raDecText(j2000, unit) },
-      { label: 'RA / Dec (of date)', value: raDecText(ofDate, unit) },
       ...appearanceFacts(object, frame),
       ...constellationFacts(object, j2000),
+    ],
+    coordinates: [
+      { label: 'RA / Dec (J2000)', value: raDecText(j2000, unit) },
+      { label: 'RA / Dec (of date)', value: raDecText(ofDate, unit) },
     ],
   };
 }
 
+/** Such as "Spiral galaxy". */
+export const typeOf = ({ typeLabel }: SkyObject): string =>
+  typeLabel.charAt(0).toUpperCase() + typeLabel.slice(1);
+
 /** Such as "Andromeda Galaxy · Spiral galaxy". */
-export function subtitleOf({ otherName, typeLabel }: SkyObject): string {
-  const type = typeLabel.charAt(0).toUpperCase() + typeLabel.slice(1);
-  return otherName ? `${otherName} · ${type}` : type;
-}
+export const subtitleOf = (object: SkyObject): string =>
+  object.otherName ? `${object.otherName} · ${typeOf(object)}` : typeOf(object);

@@ -11,25 +11,25 @@ import type { SkyObject } from '@/catalog/sky-object';
 import { AltitudeCurve } from '@/components/AltitudeCurve';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
-import { useFontScale } from '@/components/use-font-scale';
+import { useLargeText } from '@/components/typography';
 
-import { subtitleOf } from '../object/object-facts';
-
-/** Above this text size, the curve goes under the text. */
-const SIDE_BY_SIDE_MAX_SCALE = 1.3;
+import { typeOf } from '../object/object-facts';
 
 interface ResultRowProps {
   object: SkyObject;
   frame: SkyFrame;
+  /** The frame is that of the coming nightfall, not of the sky on show. */
+  later?: boolean;
   onChoose: (object: SkyObject) => void;
 }
 
 export const ResultRow = memo(function ResultRow({
   object,
   frame,
+  later,
   onChoose,
 }: ResultRowProps): ReactElement {
-  const stacked = useFontScale() > SIDE_BY_SIDE_MAX_SCALE;
+  const stacked = useLargeText();
   const vmag = magnitudeAt(object, frame);
   const { horizontal } = placeOf(object.locus, frame);
   const up = horizontal && isUp(object.locus, frame);
@@ -37,18 +37,21 @@ export const ResultRow = memo(function ResultRow({
     <Touchable
       testID="search-result"
       onPress={() => onChoose(object)}
-      className={`gap-3 rounded-control bg-panel px-4 py-3 ${stacked ? '' : 'flex-row items-center'}`}
+      className={`gap-3 rounded-control border border-edge bg-panel px-4 py-3 ${stacked ? '' : 'flex-row items-center'}`}
     >
       <View className={stacked ? '' : 'flex-1'}>
-        <Label variant="heading">{object.name}</Label>
+        <Label variant="heading">
+          {object.name}
+          {object.otherName && <Label> {object.otherName}</Label>}
+        </Label>
         <Label variant="caption" tone="muted">
-          {subtitleOf(object)}
+          {typeOf(object)}
           {vmag !== null && ` · mag\u00a0${formatMagnitude(vmag)}`}
         </Label>
         {horizontal && (
-          <Label variant="caption" tone={up ? 'accent' : 'muted'}>
+          <Label variant="caption" tone={up && !later ? 'accent' : 'muted'}>
             {up
-              ? `Up now · ${formatDegrees(Math.max(0, horizontal.altDeg), 0)} ${compassPoint(horizontal.azDeg)}`
+              ? `${later ? 'At nightfall' : 'Up now'} · ${formatDegrees(Math.max(0, horizontal.altDeg), 0)} ${compassPoint(horizontal.azDeg)}`
               : 'Below the horizon'}
           </Label>
         )}

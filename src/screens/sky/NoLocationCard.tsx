@@ -6,8 +6,6 @@ import { Label } from '@/components/Label';
 import { LocationPrompt } from '@/components/LocationPrompt';
 import { SkyControl } from '@/components/SkyControl';
 
-import { ArOverlay } from '../ar/ArOverlay';
-
 interface NoLocationCardProps {
   /** Left out while the card cannot be put away. */
   onDismiss?: () => void;
@@ -17,7 +15,7 @@ export function NoLocationCard({ onDismiss }: NoLocationCardProps): ReactElement
   return (
     <SkyControl
       name="no-location"
-      className="w-full max-w-[400px] shrink rounded-panel bg-panel/90"
+      className="w-full max-w-[400px] shrink rounded-panel border border-edge bg-panel/90"
     >
       <ScrollView showsVerticalScrollIndicator={false}>
         <View className="min-h-12 flex-row items-center pl-4 pr-1">
@@ -28,8 +26,7 @@ export function NoLocationCard({ onDismiss }: NoLocationCardProps): ReactElement
             <IconButton icon="close" label="Not now" tone="muted" onPress={onDismiss} />
           )}
         </View>
-        <View className="gap-3 px-4 pb-4">
-          <ArOverlay />
+        <View className="px-4 pb-4">
           <LocationPrompt />
         </View>
       </ScrollView>

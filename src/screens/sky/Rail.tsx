@@ -1,23 +1,32 @@
-import { router } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { openFromSky } from '@/components/navigation';
 import { SkyControl } from '@/components/SkyControl';
 import { Touchable } from '@/components/Touchable';
 import { toggleAr } from '@/stores/ar.store';
 import { changeSettings, useSettingsStore } from '@/stores/settings.store';
-import { useViewStore } from '@/stores/view.store';
 
 const LONGEST_PT = 366;
 const EDGE_PT = 2;
 
-/** A sheet that is open beside the rail is replaced, so that Back leads to the sky. */
-const open = (href: string) => (): void =>
-  useViewStore.getState().sheetRect ? router.replace(href) : router.push(href);
+interface RailLinkProps {
+  icon: IconName;
+  label: string;
+  href: string;
+}
+
+function RailLink({ href, ...button }: RailLinkProps): ReactElement {
+  const isOpen = usePathname() === href;
+  return (
+    <IconButton {...button} tone={isOpen ? 'accent' : 'muted'} onPress={() => openFromSky(href)} />
+  );
+}
 
 interface RailProps {
   upright: boolean;
@@ -34,7 +43,7 @@ export function Rail({ upright }: RailProps): ReactElement {
     <SkyControl name="rail" className={`self-center ${upright ? '-mb-3 -mt-1' : '-mx-3'}`}>
       <View
         testID="rail"
-        className={`items-center justify-between rounded-full bg-panel/90 p-1 ${upright ? '' : 'flex-row'}`}
+        className={`items-center justify-between rounded-full border border-edge bg-panel/90 p-[3px] ${upright ? '' : 'flex-row'}`}
         style={upright ? { height: lengthPt } : { width: lengthPt }}
       >
         <Touchable
@@ -42,32 +51,27 @@ export function Rail({ upright }: RailProps): ReactElement {
           aria-label="AR"
           aria-checked={ar}
           onPress={toggleAr}
-          className={`h-11 w-11 items-center justify-center rounded-full border-2 bg-primary ${ar ? 'border-accent' : 'border-primary'}`}
+          className={`h-11 w-11 items-center justify-center rounded-full border-2 bg-primary ${ar ? 'border-accent' : 'border-transparent'}`}
         >
           <Icon name={ar ? 'camera-off' : 'camera'} size={16} />
           <Label variant="caption" maxScale={1}>
             AR
           </Label>
         </Touchable>
-        <IconButton icon="magnify" label="Search" tone="muted" onPress={open('/search')} />
-        <IconButton icon="clock-outline" label="Time" tone="muted" onPress={open('/time')} />
+        <RailLink icon="magnify" label="Search" href="/search" />
+        <RailLink icon="clock-outline" label="Time" href="/time" />
         <Touchable
           role="switch"
           aria-label="Night mode"
           aria-checked={nightMode}
           onPress={() => changeSettings({ nightMode: !nightMode })}
-          className={`items-center justify-center rounded-full ${nightMode ? 'bg-primary' : ''}`}
+          className={`items-center justify-center rounded-full border-2 ${nightMode ? 'border-accent bg-primary' : 'border-transparent'}`}
         >
           <Icon name="weather-night" size={24} tone={nightMode ? 'ink' : 'muted'} />
         </Touchable>
-        <IconButton icon="crop-free" label="FOV overlay" tone="muted" onPress={open('/frame')} />
-        <IconButton
-          icon="calendar-month"
-          label="Calendar"
-          tone="muted"
-          onPress={open('/calendar')}
-        />
-        <IconButton icon="cog" label="Settings" tone="muted" onPress={open('/settings')} />
+        <RailLink icon="crop-free" label="FOV overlay" href="/frame" />
+        <RailLink icon="calendar-month" label="Calendar" href="/calendar" />
+        <RailLink icon="cog" label="Settings" href="/settings" />
       </View>
     </SkyControl>
   );

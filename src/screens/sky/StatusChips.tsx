@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
 import { Chip } from '@/components/Chip';
-import { openObject } from '@/components/navigation';
+import { openFromSky, openObject } from '@/components/navigation';
 import { SkyControl } from '@/components/SkyControl';
+import { useLargeText } from '@/components/typography';
 import { useSkyObject } from '@/stores/catalog.store';
 import { useLocationStore } from '@/stores/location.store';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -17,7 +18,13 @@ import { isApproximate } from '../time/time-picking';
 const CLOCK_REFRESH_MS = 5000;
 const PLAYING_REFRESH_MS = 500;
 
+interface StatusChipsProps {
+  /** A sheet leaves little sky, so only the time is shown. */
+  cramped: boolean;
+}
+
 function PlaceChip(): ReactElement {
+  const largeText = useLargeText();
   const place = useLocationStore(
     ({ active, site }) => active?.name ?? (site && formatLatLon(site.latDeg, site.lonDeg)),
   );
@@ -26,14 +33,14 @@ function PlaceChip(): ReactElement {
       testID="place-chip"
       icon={place ? 'map-marker' : 'map-marker-off'}
       tone={place ? 'muted' : 'warning'}
-      label={place ?? 'No location'}
+      label={largeText ? undefined : (place ?? 'No location')}
       accessibilityLabel={`Location: ${place ?? 'none'}. Change`}
       onPress={() => router.push('/locations')}
     />
   );
 }
 
-function TimeChip(): ReactElement {
+function TimeChip({ cramped }: StatusChipsProps): ReactElement {
   const live = useTimeStore((state) => state.live);
   const zone = useSettingsStore((settings) => settings.timeZone);
   const utcMs = useSimUtcMs(live ? CLOCK_REFRESH_MS : PLAYING_REFRESH_MS);
@@ -45,7 +52,8 @@ function TimeChip(): ReactElement {
         icon="clock-outline"
         tone="accent"
         label={clock}
-        accessibilityLabel={`Live, ${clock}`}
+        accessibilityLabel={`Live, ${clock}. Change`}
+        onPress={() => openFromSky('/time')}
       />
     );
   }
@@ -56,7 +64,7 @@ function TimeChip(): ReactElement {
       testID="time-chip"
       icon="restore"
       tone="warning"
-      label={moment}
+      label={cramped ? undefined : moment}
       badge={badge}
       accessibilityLabel={`${badge}: ${moment}. Return to now`}
       onPress={goLive}
@@ -80,13 +88,13 @@ function TargetChip(): ReactElement | null {
   );
 }
 
-/** Where and when the sky is seen, and what is being looked for. */
-export function StatusChips(): ReactElement {
+/** When and where the sky is seen, and what is being looked for. */
+export function StatusChips({ cramped }: StatusChipsProps): ReactElement {
   return (
     <SkyControl name="status" className="max-w-full flex-row flex-wrap gap-x-2 self-start">
-      <PlaceChip />
-      <TimeChip />
-      <TargetChip />
+      <TimeChip cramped={cramped} />
+      {!cramped && <PlaceChip />}
+      {!cramped && <TargetChip />}
     </SkyControl>
   );
 }

@@ -7,7 +7,8 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Segmented } from '@/components/Segmented';
-import { goLive, setRate, setSimTime, simUtcMs, useTimeStore } from '@/stores/time.store';
+import { useLargeText } from '@/components/typography';
+import { setRate, setSimTime, simUtcMs, useTimeStore } from '@/stores/time.store';
 
 const STEPS = [
   { value: MS_PER_MINUTE, label: '1 min' },
@@ -30,6 +31,7 @@ export function Playback(): ReactElement {
   const { stepMs, speed } = useChoices();
   const live = useTimeStore((state) => state.live);
   const rate = useTimeStore((state) => state.rate);
+  const largeText = useLargeText();
   const playing = !live && rate !== 0;
   const step = (steps: number) => (): void => setSimTime(simUtcMs() + steps * stepMs);
 
@@ -40,17 +42,23 @@ export function Playback(): ReactElement {
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <IconButton icon="minus" label="Step back" onPress={step(-1)} />
-        <IconButton icon="plus" label="Step forward" onPress={step(1)} />
+      <View className={`gap-2 ${largeText ? '' : 'flex-row'}`}>
+        <View
+          className={`flex-row items-center rounded-control border border-edge bg-raised ${largeText ? '' : 'flex-1'}`}
+        >
+          <IconButton icon="minus" label="Step back" onPress={step(-1)} />
+          <Label variant="strong" className="shrink grow text-center">
+            {STEPS.find(({ value }) => value === stepMs)!.label}
+          </Label>
+          <IconButton icon="plus" label="Step forward" onPress={step(1)} />
+        </View>
         <Button
           label={playing ? 'Pause' : 'Play'}
           icon={playing ? 'pause' : 'play'}
           variant="secondary"
-          className="grow"
+          className="min-w-28"
           onPress={() => setRate(playing ? 0 : speed)}
         />
-        <Button label="Now" className="grow" disabled={live} onPress={goLive} />
       </View>
       <Label variant="caption" tone="muted" className="-mb-2">
         Step size

@@ -7,10 +7,12 @@ import { formatMonth } from '@/astro/format-time';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/astro/time';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { OVER_SKY_MAX_SCALE } from '@/components/typography';
 import { setSimTime, simUtcMs } from '@/stores/time.store';
 
 import { shiftDays, shiftMonths } from './time-picking';
+
+/** Five wheels fit a 320 pt screen up to here. The sheet repeats the moment at full size. */
+const WHEEL_MAX_SCALE = 1.4;
 
 interface WheelProps {
   unit: string;
@@ -23,7 +25,7 @@ function Wheel({ unit, text, shift }: WheelProps): ReactElement {
   return (
     <View className="grow">
       <IconButton icon="chevron-up" tone="muted" label={`Next ${unit}`} onPress={move(1)} />
-      <Label variant="heading" maxScale={OVER_SKY_MAX_SCALE} className="text-center">
+      <Label variant="heading" maxScale={WHEEL_MAX_SCALE} className="text-center">
         {text}
       </Label>
       <IconButton icon="chevron-down" tone="muted" label={`Previous ${unit}`} onPress={move(-1)} />
@@ -40,7 +42,7 @@ interface TimePickerProps {
 export function TimePicker({ utcMs, zone }: TimePickerProps): ReactElement {
   const { year, month, day, hour, minute } = civilFromUtcMs(utcMs, zone);
   return (
-    <View className="flex-row flex-wrap rounded-control bg-raised">
+    <View className="flex-row flex-wrap items-center rounded-control border border-edge bg-raised">
       <Wheel unit="day" text={twoDigits(day)} shift={(ms, n) => shiftDays(ms, n, zone)} />
       <Wheel
         unit="month"
@@ -53,6 +55,9 @@ export function TimePicker({ utcMs, zone }: TimePickerProps): ReactElement {
         shift={(ms, n) => shiftMonths(ms, 12 * n, zone)}
       />
       <Wheel unit="hour" text={twoDigits(hour)} shift={(ms, n) => ms + n * MS_PER_HOUR} />
+      <Label aria-hidden variant="heading" maxScale={WHEEL_MAX_SCALE} className="-mx-1">
+        :
+      </Label>
       <Wheel unit="minute" text={twoDigits(minute)} shift={(ms, n) => ms + n * MS_PER_MINUTE} />
     </View>
   );

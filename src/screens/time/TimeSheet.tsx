@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useSettingsStore } from '@/stores/settings.store';
-import { useSimUtcMs, useTimeStore } from '@/stores/time.store';
+import { goLive, useSimUtcMs, useTimeStore } from '@/stores/time.store';
 
 import { Playback } from './Playback';
 import { isApproximate } from './time-picking';
@@ -17,7 +18,11 @@ export function TimeSheet(): ReactElement {
   const utcMs = useSimUtcMs(live ? 1000 : 250);
   const moment = `${formatDate(utcMs, zone)}, ${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
   return (
-    <Sheet title="Time" subtitle={live ? `Live · ${moment}` : moment}>
+    <Sheet
+      title="Time"
+      subtitle={live ? `Live · ${moment}` : moment}
+      action={<Button label="Now" disabled={live} onPress={goLive} />}
+    >
       <TimePicker utcMs={utcMs} zone={zone} />
       {isApproximate(utcMs) && (
         <Notice

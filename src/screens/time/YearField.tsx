@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { civilFromUtcMs, type TimeZoneChoice } from '@/astro/civil-time';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { useKeypad } from '@/components/keypad-state';
+import { hideKeys } from '@/components/keypad-state';
 import { setSimTime, simUtcMs } from '@/stores/time.store';
 
 import { parseYear, shiftMonths } from './time-picking';
@@ -22,25 +21,21 @@ export function YearField({ zone }: YearFieldProps): ReactElement {
     if ('cause' in year) return setError(year.cause);
     const utcMs = simUtcMs();
     setSimTime(shiftMonths(utcMs, 12 * (year.value - civilFromUtcMs(utcMs, zone).year), zone));
-    Keyboard.dismiss();
-    useKeypad.getState().target?.finish();
+    hideKeys();
   }
 
   return (
-    <>
-      <Field
-        label="Year"
-        kind="decimal"
-        placeholder="−3000 to 3000"
-        value={text}
-        error={error}
-        onSubmitEditing={jump}
-        onChangeText={(typed) => {
-          setText(typed);
-          setError(null);
-        }}
-      />
-      <Button label="Go to year" variant="secondary" onPress={jump} />
-    </>
+    <Field
+      label="Year, −3000 to 3000"
+      kind="decimal"
+      value={text}
+      error={error}
+      onSubmitEditing={jump}
+      onChangeText={(typed) => {
+        setText(typed);
+        setError(null);
+      }}
+      trailing={<Button label="Go" variant="secondary" className="self-stretch" onPress={jump} />}
+    />
   );
 }
