@@ -34,7 +34,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${FILLS[variant]} ${border} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border px-3 py-2 ${FILLS[variant]} ${border} ${className}`}
       {...touchable}
     >
       {icon && !largeText && <Icon name={icon} size={20} />}

@@ -21,7 +21,7 @@ export function TimeSheet(): ReactElement {
     <Sheet
       title="Time"
       subtitle={live ? `Live · ${moment}` : moment}
-      action={<Button label="Now" disabled={live} onPress={goLive} />}
+      action={<Button label="Now" className="min-w-16" disabled={live} onPress={goLive} />}
     >
       <TimePicker utcMs={utcMs} zone={zone} />
       {isApproximate(utcMs) && (

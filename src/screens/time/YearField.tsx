@@ -35,7 +35,9 @@ export function YearField({ zone }: YearFieldProps): ReactElement {
         setText(typed);
         setError(null);
       }}
-      trailing={<Button label="Go" variant="secondary" className="self-stretch" onPress={jump} />}
+      trailing={
+        <Button label="Go" variant="secondary" className="min-w-16 self-stretch" onPress={jump} />
+      }
     />
   );
 }
