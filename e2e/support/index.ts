@@ -1,4 +1,4 @@
-import { expect, type Page, test as base } from '@playwright/test';
+import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { serveSite } from '../../scripts/browser';
@@ -7,8 +7,13 @@ export { expect };
 
 const NIGHT_RED_LIMIT = 200;
 
-/** Serves the web build, and fails a test on any page error or any request to another origin. */
-export const test = base.extend<{ offlineGuard: void }, { siteOrigin: string }>({
+interface TestFixtures {
+  /** What has gone wrong so far. A test that causes a fault on purpose takes it out. */
+  faults: string[];
+}
+
+/** Serves the web build, and fails a test on a page error, a crash or a request to another origin. */
+export const test = base.extend<TestFixtures, { siteOrigin: string }>({
   siteOrigin: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     async ({}, provide) => {
@@ -19,18 +24,21 @@ export const test = base.extend<{ offlineGuard: void }, { siteOrigin: string }>(
     { scope: 'worker' },
   ],
   baseURL: ({ siteOrigin }, provide) => provide(siteOrigin),
-  offlineGuard: [
+  faults: [
     async ({ context, siteOrigin }, provide) => {
       const faults: string[] = [];
+      const leaves = (url: URL) => url.origin !== siteOrigin;
       context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
-      await context.route(
-        (url) => url.origin !== siteOrigin,
-        (route) => {
-          faults.push(`Request to another origin: ${route.request().url()}`);
-          return route.abort();
-        },
-      );
-      await provide();
+      // The event also tells of redirects, and of requests that a test's own route answers.
+      context.on('request', (request) => {
+        if (leaves(new URL(request.url()))) faults.push(`Left the origin: ${request.url()}`);
+      });
+      await context.route(leaves, (route) => route.abort());
+      await context.routeWebSocket(/./, (socket) => faults.push(`Web socket: ${socket.url()}`));
+      await provide(faults);
+      for (const page of context.pages()) {
+        faults.push(...(await page.getByTestId('fault-page').allInnerTexts()));
+      }
       expect(faults).toEqual([]);
     },
     { auto: true },
@@ -41,6 +49,20 @@ export const test = base.extend<{ offlineGuard: void }, { siteOrigin: string }>(
 export async function openApp(page: Page, link = '/'): Promise<void> {
   await page.goto(link);
   await page.getByTestId('app').waitFor();
+}
+
+/** Puts a document such as `settings` in storage, unless the app has one there already. */
+export async function storeBeforeLaunch(
+  context: BrowserContext,
+  name: string,
+  data: unknown,
+): Promise<void> {
+  await context.addInitScript(
+    ({ key, text }) => {
+      if (location.protocol === 'http:') localStorage[key] ??= text;
+    },
+    { key: `star-chart/${name}`, text: JSON.stringify({ version: 1, data }) },
+  );
 }
 
 /** The screen as `width`, `height` and RGBA `data`. */

@@ -89,7 +89,7 @@ test('valid records stay in use beside a damaged one, whose text is kept', async
   const store = new MemoryStore();
   const broken = { ...SETUP, id: 'broken', name: 'Broken', focal_mm: 0 };
   const documents = {
-    settings: { nightMode: true, limitMag: 'deep' },
+    settings: { nightMode: true, limitMag: 'deep', lensTrim: 1e300 },
     locations: [null, HOME],
     planning: {
       equipment: [broken, SETUP, { ...SETUP, id: 'same name' }],

@@ -8,7 +8,7 @@ import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { Stepper } from '@/components/Stepper';
 import { Toggle } from '@/components/Toggle';
-import { LIMIT_MAG_RANGE } from '@/services/records';
+import { LENS_TRIM_RANGE, LIMIT_MAG_RANGE } from '@/services/records';
 import { changeSettings, useSettingsStore } from '@/stores/settings.store';
 
 import { UnitSettings } from './UnitSettings';
@@ -18,9 +18,6 @@ const SKY_PRESETS = [
   { value: 5.5, label: 'Suburb' },
   { value: 6.5, label: 'Dark site' },
 ];
-
-/** Covers main lenses from about 21 to 32 mm equivalent. */
-const LENS_TRIM_RANGE = { min: 0.8, max: 1.25 };
 
 interface SettingToggleProps {
   name: 'nightMode' | 'labelsFollowSystem' | 'atmosphere' | 'twinkle' | 'lines' | 'names';

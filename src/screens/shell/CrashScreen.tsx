@@ -1,27 +1,23 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Theme } from '@/components/Theme';
+import { resetAfterCrash } from './crash';
+import { FaultPage } from './FaultPage';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  function recover(): void {
+    resetAfterCrash();
+    router.replace('/');
+    void retry();
+  }
+
   return (
-    <Theme>
-      <ScrollView
-        showsVerticalScrollIndicator={false}
-        className="bg-page"
-        contentContainerClassName="grow justify-center p-8"
-      >
-        <EmptyState
-          icon="alert-outline"
-          title="Something went wrong"
-          message={`Your saved data is untouched. The cause was: ${error.message}`}
-        >
-          <Button label="Try again" onPress={retry} />
-        </EmptyState>
-      </ScrollView>
-    </Theme>
+    <FaultPage
+      title="Something went wrong"
+      // astronomy-engine throws plain strings.
+      cause={error.message ?? String(error)}
+      action="Back to the sky"
+      onAction={recover}
+    />
   );
 }
