@@ -2,23 +2,20 @@ import { readFile } from 'node:fs/promises';
 
 import type { Download, Page } from '@playwright/test';
 
-import { PLAN, SETUP } from '../test/planning';
-import { expect, expectOnlyRed, openApp, test } from './support';
+import { manyPlans, PLAN, SETUP } from '../test/planning';
+import { expect, expectOnlyRed, openApp, setFontScale, storeBeforeLaunch, test } from './support';
+import { skyAtRest, viewedField } from './support/sky';
 
 const STILL = 'time=2027-01-15T21:00:00Z&twinkle=0';
 const KEY = 'star-chart/planning';
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+const seed = (page: Page, plans = [PLAN], equipment = [SETUP]) =>
+  storeBeforeLaunch(page.context(), 'planning', { equipment, plans });
 
-/** Stores a setup and plans before the first launch only. */
-async function seed(page: Page, plans = [PLAN]): Promise<void> {
-  const text = JSON.stringify({ version: 1, data: { equipment: [SETUP], plans } });
-  await page.addInitScript(
-    ({ key, text }) => localStorage.getItem(key) ?? localStorage.setItem(key, text),
-    { key: KEY, text },
-  );
-}
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 async function addSetup(page: Page, focalMm: string): Promise<void> {
   await openApp(page, '/equipment');
@@ -107,7 +104,7 @@ test('acceptance check 10: a deleted setup takes its plan along', async ({ page 
   await expect(page.getByText('No plans yet')).toBeVisible();
 });
 
-test('the rail frames the target, and a tap on the sky moves the centre', async ({ page }) => {
+test('the rail frames the target, and its centre can be moved and put back', async ({ page }) => {
   await seed(page);
   await openApp(page, `/?target=M42&fov=5&${STILL}`);
   await press(page, 'FOV overlay');
@@ -118,4 +115,134 @@ test('the rail frames the target, and a tap on the sky moves the centre', async 
   const before = await center.innerText();
   await page.mouse.click(120, 220);
   await expect(center).not.toHaveText(before);
+  await press(page, 'Put the centre back');
+  await expect(center).toHaveText(before);
+  await press(page, 'Start mosaic');
+  await expect(page.getByRole('heading', { name: 'M42 mosaic' })).toBeVisible();
+  await expect(page.getByText('Rotation 359°')).toBeVisible();
+});
+
+test('with no target, a link frames the middle of its view', async ({ page }) => {
+  await seed(page);
+  await openApp(page, `/frame?lat=48&lon=11&az=180&alt=30&${STILL}`);
+  // Due south at 30°, seen from 48° north.
+  await expect(page.getByTestId('frame-center')).toContainText('−12°');
+});
+
+test('the view fits a telescope, and opens fully for a 10 mm lens', async ({ page }) => {
+  const lens = { id: 'lens', name: 'Lens', focal_mm: 10, sensor_w_mm: 22.3, sensor_h_mm: 14.9 };
+  await seed(page, [], [SETUP, { ...SETUP, ...lens }]);
+  await openApp(page, `/frame?object=HIP11767&lat=48&lon=11&night=1&${STILL}`);
+  await expect(page.getByTestId('sheet')).toContainText('2.24° × 1.49°');
+  const fovDeg = async () => (await viewedField(page)).fovDeg;
+  await skyAtRest(page);
+  await expect.poll(fovDeg).toBeLessThan(10);
+  await page.getByRole('radio', { name: 'Lens' }).click();
+  await expect(page.getByTestId('sheet')).toContainText('96.2° × 73.4°');
+  await expect.poll(fovDeg).toBe(120);
+  await expectOnlyRed(page);
+});
+
+test('a refused save or export says so, loses nothing, and can be tried again', async ({
+  page,
+}) => {
+  await seed(page, []);
+  await openApp(page, `/mosaic?object=M31&night=1&${STILL}`);
+  await press(page, 'Increase Rows');
+  await page.evaluate(() => {
+    const failOnce = (owner: object, name: string): void => {
+      const working = Reflect.get(owner, name);
+      Reflect.set(owner, name, () => {
+        Reflect.set(owner, name, working);
+        throw new Error('refused');
+      });
+    };
+    failOnce(URL, 'createObjectURL');
+    failOnce(Storage.prototype, 'setItem');
+  });
+  const toast = page.getByTestId('toast');
+
+  await press(page, 'Export');
+  await expect(toast).toContainText('Could not export the plan');
+  await expectOnlyRed(page);
+  expect((await exportFiles(page)).rows).toHaveLength(7);
+  await expect(toast).toBeHidden();
+
+  await press(page, 'Save plan');
+  await page.getByRole('textbox').fill('Tall');
+  await press(page, 'Save');
+  await expect(toast).toContainText('Could not save the plan');
+  await expectOnlyRed(page);
+  await press(page, 'Save');
+  await press(page, 'Saved plans');
+  await expect(button(page, /^Tall/)).toContainText('3 × 2');
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Tall' })).toBeVisible();
+});
+
+test('edits outlast their screen until they are saved or discarded, and a plan follows its setup', async ({
+  page,
+}) => {
+  await seed(page);
+  await openApp(page, `/mosaic?plan=${PLAN.id}&${STILL}`);
+  const sheet = page.getByTestId('sheet');
+  const focal = page.getByRole('textbox', { name: 'Focal length' });
+  await press(page, '+15°');
+  await press(page, /^Equipment/);
+
+  async function typeAndReturn(text: string): Promise<void> {
+    await focal.fill(text);
+    await press(page, 'Back');
+    await expect(button(page, /^Refractor/)).toContainText('unsaved changes');
+    await press(page, /^Refractor/);
+    await expect(focal).toHaveValue(text);
+  }
+  await press(page, /^Refractor/);
+  await typeAndReturn('900');
+  await press(page, 'Discard changes');
+  await expect(focal).toHaveValue('600');
+  await typeAndReturn('1,200 mm');
+  await press(page, 'Save setup');
+  await expect(button(page, /^Refractor/)).toContainText('1.12° × 0.74°');
+  await press(page, 'Back');
+
+  await expect(sheet).toContainText('2.92° × 1.34° · not saved');
+  await expect(sheet).toContainText('Rotation 15°');
+  await press(page, 'Discard changes');
+  await expect(sheet).toContainText('Rotation 0°');
+  await expect(sheet).not.toContainText('not saved');
+});
+
+test('Save and Export are in sight in landscape, and in reach with doubled text', async ({
+  page,
+}) => {
+  await seed(page, [PLAN, { ...PLAN, id: 'long', name: 'Wm '.repeat(13).trim() }]);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, `/mosaic?plan=${PLAN.id}&${STILL}`);
+  for (const name of ['Increase Rows', '+15°', 'Save plan', 'Export']) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+  }
+  await press(page, 'Saved plans');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setFontScale(page, 2);
+  await press(page, /^Wm/);
+  for (const name of ['Increase Overlap', '+15°', 'Export', 'Download for N.I.N.A.']) {
+    await button(page, name).scrollIntoViewIfNeeded();
+    await expect(button(page, name)).toBeInViewport({ ratio: 0.95 });
+  }
+});
+
+test('of 1,000 plans only those in sight are drawn, and one can be deleted', async ({ page }) => {
+  await seed(page, manyPlans(1000));
+  await openApp(page, '/plans?night=1');
+  await press(page, 'Delete Plan 1');
+  await expectOnlyRed(page);
+  await press(page, 'Delete');
+  await expect(button(page, 'Delete Plan 1')).toBeHidden();
+  await page.mouse.move(150, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await page.getByText(/^Plan [6-9]\d$/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [100] });
+  expect(await page.getByText(/^Plan \d+$/).count()).toBeLessThan(60);
 });

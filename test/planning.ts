@@ -24,3 +24,12 @@ export const PLAN: MosaicPlan = {
   rotation_deg: 0,
   updated_at: '2027-01-02T00:00:00.000Z',
 };
+
+/** "Plan 1" is the newest. */
+export const manyPlans = (count: number): MosaicPlan[] =>
+  Array.from({ length: count }, (_, index) => ({
+    ...PLAN,
+    id: `plan-${index + 1}`,
+    name: `Plan ${index + 1}`,
+    updated_at: new Date(Date.UTC(2027, 0, 1, 0, -index)).toISOString(),
+  }));

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { create } from 'zustand';
+import { View } from 'react-native';
 
 import { formatOptics } from '@/astro/optics';
 import { Button } from '@/components/Button';
@@ -9,13 +9,27 @@ import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { showToast } from '@/stores/notice.store';
+import { useFontScale } from '@/components/use-font-scale';
 import { saveEquipment, usePlanningStore } from '@/stores/planning.store';
 
-import { draftOf, type EquipmentDraft, NUMBER_FIELDS, readEquipmentDraft } from './equipment-draft';
+import type { EquipmentDraft, NumberKey } from './equipment-draft';
+import {
+  draftOf,
+  isUnsaved,
+  NUMBER_FIELDS,
+  readEquipmentDraft,
+  useEquipmentDrafts,
+} from './equipment-draft';
+import { UnsavedNotice } from './UnsavedNotice';
 
-// By setup id. Outlives the screen, so that going back loses nothing that was typed.
-const useDrafts = create<Record<string, EquipmentDraft | undefined>>(() => ({}));
+const PAIRS: NumberKey[][] = [
+  ['focal_mm', 'reducer'],
+  ['sensor_w_mm', 'sensor_h_mm'],
+  ['px_w', 'px_h'],
+];
+
+/** The longest label at the default text size. A pair with less room is stacked. */
+const FIELD_WIDTH_PT = 138;
 
 interface EquipmentFormProps {
   /** A setup's id, or `new`. */
@@ -25,11 +39,20 @@ interface EquipmentFormProps {
 export function EquipmentForm({ id }: EquipmentFormProps): ReactElement {
   const equipment = usePlanningStore((state) => state.equipment);
   const setup = equipment.find((one) => one.id === id);
-  const draft = useDrafts((drafts) => drafts[id]) ?? draftOf(setup);
+  const typed = useEquipmentDrafts((drafts) => drafts[id]);
+  const draft = typed ?? draftOf(setup);
+  const [resumed, setResumed] = useState(() => isUnsaved(typed, setup));
   const [refused, setRefused] = useState(false);
   const [saving, setSaving] = useState(false);
+  const flexBasis = FIELD_WIDTH_PT * useFontScale();
   const others = equipment.filter((one) => one !== setup);
   const { numbers, errors } = readEquipmentDraft(draft, others);
+
+  function discard(): void {
+    useEquipmentDrafts.setState({ [id]: undefined });
+    setResumed(false);
+    setRefused(false);
+  }
 
   async function save(): Promise<void> {
     if (saving) return;
@@ -37,24 +60,32 @@ export function EquipmentForm({ id }: EquipmentFormProps): ReactElement {
     setRefused(false);
     setSaving(true);
     if (!(await saveEquipment({ ...numbers, name: draft.name }, setup))) return setSaving(false);
-    useDrafts.setState({ [id]: undefined });
-    showToast(`Saved ${draft.name.trim()}.`);
+    discard();
     goBack();
   }
 
   const bind = (field: keyof EquipmentDraft) => ({
     value: draft[field],
     error: refused ? errors[field] : undefined,
-    onSubmitEditing: save,
-    onChangeText: (text: string) => useDrafts.setState({ [id]: { ...draft, [field]: text } }),
+    // Return in an earlier field would mark those that are still to come as wrong.
+    onSubmitEditing: field === 'px_h' ? save : undefined,
+    onChangeText: (text: string) =>
+      useEquipmentDrafts.setState({ [id]: { ...draft, [field]: text } }),
   });
 
   return (
     <Screen title={setup ? 'Edit setup' : 'New setup'}>
       {!setup && id !== 'new' && <Notice message="That setup is no longer saved. This adds one." />}
-      <Field label="Name" placeholder="Such as 80 mm refractor" {...bind('name')} />
-      {NUMBER_FIELDS.map(({ key, label }) => (
-        <Field key={key} label={label} kind="decimal" {...bind(key)} />
+      {resumed && <UnsavedNotice onDiscard={discard} />}
+      <Field label="Name" placeholder="My telescope" {...bind('name')} />
+      {PAIRS.map((keys) => (
+        <View key={keys[0]} className="flex-row flex-wrap gap-x-3 gap-y-4">
+          {keys.map((key) => (
+            <View key={key} className="shrink grow" style={{ flexBasis }}>
+              <Field label={NUMBER_FIELDS[key].label} kind="decimal" {...bind(key)} />
+            </View>
+          ))}
+        </View>
       ))}
       <Section title="Field of view and pixel scale">
         <Label testID="optics" aria-live="polite" tone={numbers ? 'ink' : 'muted'}>

@@ -2,16 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { formatOptics } from '@/astro/optics';
-import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { deleteEquipment, usePlanningStore } from '@/stores/planning.store';
 
+import { AddSetupButton } from './AddSetupButton';
 import { DeletableRow } from './DeletableRow';
-import { NoEquipment } from './NoEquipment';
+import { isUnsaved, useEquipmentDrafts } from './equipment-draft';
 
 export function EquipmentScreen(): ReactElement {
   const equipment = usePlanningStore((state) => state.equipment);
   const plans = usePlanningStore((state) => state.plans);
+  const drafts = useEquipmentDrafts();
 
   function warningFor(id: string): string | undefined {
     const count = plans.filter((plan) => plan.equipment_id === id).length;
@@ -25,17 +27,20 @@ export function EquipmentScreen(): ReactElement {
         <DeletableRow
           key={setup.id}
           name={setup.name}
-          detail={formatOptics(setup)}
+          detail={`${formatOptics(setup)}${isUnsaved(drafts[setup.id], setup) ? '\nHas unsaved changes' : ''}`}
           warning={warningFor(setup.id)}
           onPress={() => router.push(`/equipment/${setup.id}`)}
           onDelete={() => deleteEquipment(setup.id)}
         />
       ))}
-      {equipment.length === 0 ? (
-        <NoEquipment />
-      ) : (
-        <Button label="Add setup" icon="plus" onPress={() => router.push('/equipment/new')} />
+      {equipment.length === 0 && (
+        <EmptyState
+          icon="telescope"
+          title="Add your first setup"
+          message="A setup is a telescope or lens with its camera. The chart draws what it will frame."
+        />
       )}
+      <AddSetupButton />
     </Screen>
   );
 }

@@ -3,26 +3,22 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { planFiles } from '@/services/plan-files';
 import { sharing } from '@/services/sharing.service';
-import { showToast } from '@/stores/notice.store';
+import { reportedWrite } from '@/stores/notice.store';
 
-import type { DraftProps } from './FrameControls';
+import type { DraftProps } from './plan-draft';
 
 const SINGLE_FILES = [
   { format: 'json', label: 'JSON' },
   { format: 'nina', label: 'for N.I.N.A.' },
 ] as const;
 
-export function ExportButtons({ draft, setup }: Omit<DraftProps, 'onChange'>): ReactElement {
+export function ExportButtons({ draft, setup }: Pick<DraftProps, 'draft' | 'setup'>): ReactElement {
   // Android refuses a second share sheet while one is open.
   const [busy, setBusy] = useState(false);
 
   async function send(deliver: (files: ReturnType<typeof planFiles>) => Promise<void>) {
     setBusy(true);
-    try {
-      await deliver(planFiles(setup, draft));
-    } catch {
-      showToast("Could not export the plan. Check the device's storage and try again.", 'error');
-    }
+    await reportedWrite('export the plan', deliver(planFiles(setup, draft)));
     setBusy(false);
   }
 

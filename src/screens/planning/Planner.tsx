@@ -7,10 +7,18 @@ import { Sheet } from '@/components/Sheet';
 import { useSkyObject } from '@/stores/catalog.store';
 import { usePlanningStore } from '@/stores/planning.store';
 import { useSettingsStore } from '@/stores/settings.store';
+import { useViewStore } from '@/stores/view.store';
 
-import type { DraftProps } from './FrameControls';
-import { NoEquipment } from './NoEquipment';
-import { leaveDraft, newDraft, type PlanDraft, useDraftChanges, VIEW_SUBJECT } from './plan-draft';
+import { AddSetupButton } from './AddSetupButton';
+import type { DraftProps, PlanDraft } from './plan-draft';
+import {
+  changeDraft,
+  discardDraft,
+  forgetViewCenter,
+  newDraft,
+  useDraftChanges,
+  VIEW_SUBJECT,
+} from './plan-draft';
 
 interface PlannerProps {
   title: string;
@@ -24,43 +32,51 @@ export function Planner({ title, sheet: DraftSheet }: PlannerProps): ReactElemen
   const activeId = useSettingsStore((settings) => settings.activeEquipmentId);
   const equipment = usePlanningStore((state) => state.equipment);
   const plan = usePlanningStore((state) => state.plans.find(({ id }) => id === params.plan));
-  const object = useSkyObject(params.plan ? null : (params.object ?? targetId));
+  // A link that repeats `object` gives a list.
+  const object = useSkyObject(params.plan ? null : (params.object?.toString() ?? targetId));
+  const hasView = useViewStore((state) => state.restingCenter !== null);
 
   const subject = plan?.id ?? object?.id ?? VIEW_SUBJECT;
-  const start = useMemo<PlanDraft>(() => plan ?? newDraft(object ?? null), [plan, object]);
+  const start = useMemo<PlanDraft | null>(
+    () => plan ?? (object || hasView ? newDraft(object ?? null) : null),
+    [plan, object, hasView],
+  );
   const changes = useDraftChanges((all) => all[subject]);
   const onChange = useCallback(
-    (change: Partial<PlanDraft>) =>
-      useDraftChanges.setState((all) => ({ [subject]: { ...all[subject], ...change } })),
+    (change: Partial<PlanDraft>) => changeDraft(subject, change),
     [subject],
   );
-  useEffect(() => () => leaveDraft(subject), [subject]);
+  useEffect(() => forgetViewCenter, []);
+
+  const notice = (message: string, action?: ReactElement): ReactElement => (
+    <Sheet title={title}>
+      <Label tone="muted">{message}</Label>
+      {action}
+    </Sheet>
+  );
+  if (params.plan && !plan) {
+    const toPlans = <Button label="Saved plans" onPress={() => router.replace('/plans')} />;
+    return notice('That plan is no longer saved.', toPlans);
+  }
+  if (params.object && !plan && object === null) {
+    return notice(`No object has the id “${params.object}”. Tap one in the sky.`);
+  }
+  if (equipment.length === 0) {
+    return notice('Add your first setup: a telescope or lens with its camera.', <AddSetupButton />);
+  }
+  if (object === undefined || !start) return notice('Reading the star catalog…');
 
   const draft = { ...start, ...changes };
   const withId = (id: string | null) => equipment.find((one) => one.id === id);
-  const setup = withId(draft.equipment_id) ?? withId(activeId) ?? equipment[0];
-
-  function obstacle(): ReactElement | null {
-    if (params.plan && !plan) {
-      return (
-        <>
-          <Label tone="muted">That plan is no longer saved.</Label>
-          <Button label="Saved plans" onPress={() => router.replace('/plans')} />
-        </>
-      );
-    }
-    if (object === undefined) return <Label tone="muted">Reading the star catalog…</Label>;
-    if (params.object && !plan && !object) {
-      return (
-        <Label tone="muted">No object has the id “{params.object}”. Tap one in the sky.</Label>
-      );
-    }
-    return null;
-  }
-
-  const notice = obstacle();
-  if (notice || !setup) return <Sheet title={title}>{notice ?? <NoEquipment />}</Sheet>;
+  const setup = withId(draft.equipment_id) ?? withId(activeId) ?? equipment[0]!;
   return (
-    <DraftSheet draft={{ ...draft, equipment_id: setup.id }} setup={setup} onChange={onChange} />
+    <DraftSheet
+      draft={{ ...draft, equipment_id: setup.id }}
+      start={start}
+      setup={setup}
+      objectId={object?.id}
+      onChange={onChange}
+      onDiscard={() => discardDraft(subject)}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,14 +9,19 @@ import { checked } from '@/services/records';
 import { showToast } from '@/stores/notice.store';
 import { savePlan, usePlanningStore } from '@/stores/planning.store';
 
-import type { DraftProps } from './FrameControls';
+import type { DraftProps } from './plan-draft';
 
-interface SavePlanScreenProps extends Omit<DraftProps, 'setup'> {
+interface SavePlanScreenProps extends DraftProps {
   onDone: () => void;
 }
 
 /** A page of its own, since the keyboard would cover the sheet. */
-export function SavePlanScreen({ draft, onChange, onDone }: SavePlanScreenProps): ReactElement {
+export function SavePlanScreen({
+  draft,
+  onChange,
+  onDiscard,
+  onDone,
+}: SavePlanScreenProps): ReactElement {
   const saved = usePlanningStore((state) => state.plans.find(({ id }) => id === draft.id));
   const [saving, setSaving] = useState(false);
   const name = checked({ value: draft.name }, mosaicPlanSchema.shape.name);
@@ -26,7 +32,9 @@ export function SavePlanScreen({ draft, onChange, onDone }: SavePlanScreenProps)
     const id = await savePlan(draft, replacedId);
     setSaving(false);
     if (!id) return;
-    onChange({ id, name: name.value });
+    // From here on the sheet shows the saved plan, also after Back or a reload.
+    router.setParams({ plan: id, object: undefined });
+    onDiscard();
     showToast(`Saved ${name.value}.`);
     onDone();
   }

@@ -1,27 +1,37 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
 import type { Typed } from '@/astro/typed-number';
 import { parseDecimal, parseWhole } from '@/astro/typed-number';
 import { type Equipment, equipmentSchema, nameKey } from '@/services/planning-records';
 import { checked } from '@/services/records';
 
-/** Whole first, since "1,200" is a telescope and not 1.2 mm. */
-function parseFocalMm(text: string): Typed {
-  const whole = checked(parseWhole(text), equipmentSchema.shape.focal_mm);
-  return 'value' in whole ? whole : parseDecimal(text);
+/** "1,200" and "12.000" group thousands, while "135.125" has decimals. */
+function parseFocalMm(text: string, example: string): Typed {
+  const whole = parseWhole(text);
+  return 'value' in whole && whole.value < 100_000 ? whole : parseDecimal(text, example);
 }
 
-export const NUMBER_FIELDS = [
-  { key: 'focal_mm', label: 'Focal length (mm)', parse: parseFocalMm },
-  { key: 'reducer', label: 'Reducer factor', parse: parseDecimal },
-  { key: 'sensor_w_mm', label: 'Sensor width (mm)', parse: parseDecimal },
-  { key: 'sensor_h_mm', label: 'Sensor height (mm)', parse: parseDecimal },
-  { key: 'px_w', label: 'Image width (px)', parse: parseWhole },
-  { key: 'px_h', label: 'Image height (px)', parse: parseWhole },
-] as const;
+// Data sheets print their numbers with units, and those get typed or pasted along.
+const MM = /mm$/i;
+const TIMES = /^[x×]|[x×]$/i;
+const PX = /(px|pixels)$/i;
 
-type Numbers = Record<(typeof NUMBER_FIELDS)[number]['key'], number>;
+export const NUMBER_FIELDS = {
+  focal_mm: { label: 'Focal length (mm)', example: '600', unit: MM, parse: parseFocalMm },
+  reducer: { label: 'Reducer factor', example: '0.8', unit: TIMES, parse: parseDecimal },
+  sensor_w_mm: { label: 'Sensor width (mm)', example: '23.5', unit: MM, parse: parseDecimal },
+  sensor_h_mm: { label: 'Sensor height (mm)', example: '15.6', unit: MM, parse: parseDecimal },
+  px_w: { label: 'Image width (px)', example: '6000', unit: PX, parse: parseWhole },
+  px_h: { label: 'Image height (px)', example: '4000', unit: PX, parse: parseWhole },
+};
+
+export type NumberKey = keyof typeof NUMBER_FIELDS;
+
+type Numbers = Record<NumberKey, number>;
 
 /** The form's fields as typed. */
-export type EquipmentDraft = Record<keyof Numbers | 'name', string>;
+export type EquipmentDraft = Record<NumberKey | 'name', string>;
 
 export const draftOf = (setup?: Equipment): EquipmentDraft => ({
   name: setup?.name ?? '',
@@ -33,6 +43,12 @@ export const draftOf = (setup?: Equipment): EquipmentDraft => ({
   px_h: String(setup?.px_h ?? ''),
 });
 
+/** By setup id. Outlives the form, so that going back loses nothing that was typed. */
+export const useEquipmentDrafts = create<Record<string, EquipmentDraft | undefined>>(() => ({}));
+
+export const isUnsaved = (draft: EquipmentDraft | undefined, setup?: Equipment): boolean =>
+  draft !== undefined && !shallow(draft, draftOf(setup));
+
 /** The numbers once all are valid, whatever the name, and the cause for each wrong field. */
 export function readEquipmentDraft(
   draft: EquipmentDraft,
@@ -40,8 +56,10 @@ export function readEquipmentDraft(
 ): { numbers: Numbers | null; errors: Partial<EquipmentDraft> } {
   const numbers: Partial<Numbers> = {};
   const errors: Partial<EquipmentDraft> = {};
-  for (const { key, parse } of NUMBER_FIELDS) {
-    const typed = checked(parse(draft[key]), equipmentSchema.shape[key]);
+  for (const key of Object.keys(NUMBER_FIELDS) as NumberKey[]) {
+    const { example, unit, parse } = NUMBER_FIELDS[key];
+    const text = draft[key].trim().replace(unit, '');
+    const typed = checked(parse(text, example), equipmentSchema.shape[key]);
     if ('value' in typed) numbers[key] = typed.value;
     else errors[key] = typed.cause;
   }

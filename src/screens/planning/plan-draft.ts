@@ -4,14 +4,25 @@ import { placeOf } from '@/astro/apparent';
 import { skyFrameAt } from '@/astro/frames';
 import type { SkyObject } from '@/catalog/sky-object';
 import type { UnsavedPlan } from '@/services/plan-files';
+import type { Equipment } from '@/services/planning-records';
 import { MAX_NAME_LENGTH } from '@/services/records';
 import { useLocationStore } from '@/stores/location.store';
-import { usePlanningStore } from '@/stores/planning.store';
 import { simUtcMs } from '@/stores/time.store';
 import { useViewStore } from '@/stores/view.store';
 
 /** The frame or mosaic in hand. Its id is that of the saved plan that it edits. */
 export type PlanDraft = UnsavedPlan & { id?: string };
+
+export interface DraftProps {
+  draft: PlanDraft;
+  /** The draft before any change. */
+  start: PlanDraft;
+  setup: Equipment;
+  /** The object that is framed, unless the draft began from a plan or the view. */
+  objectId?: string;
+  onChange: (change: Partial<PlanDraft>) => void;
+  onDiscard: () => void;
+}
 
 /** What the user changed, by object or plan id. It outlives the sheet. */
 export const useDraftChanges = create<Record<string, Partial<PlanDraft> | undefined>>(() => ({}));
@@ -19,31 +30,31 @@ export const useDraftChanges = create<Record<string, Partial<PlanDraft> | undefi
 /** Stands for the id of a draft that has neither an object nor a plan. */
 export const VIEW_SUBJECT = 'view';
 
-/** Saved changes belong to their plan, so the next visit starts afresh. Others are kept. */
-export function leaveDraft(subject: string): void {
-  const { id, ...edits } = useDraftChanges.getState()[subject] ?? {};
-  const saved = usePlanningStore.getState().plans.find((plan) => plan.id === id);
-  const keys = Object.keys(edits) as (keyof typeof edits)[];
-  if (saved && keys.every((key) => edits[key] === saved[key])) {
-    useDraftChanges.setState({ [subject]: undefined });
-  } else if (subject === VIEW_SUBJECT) {
-    // The next frame starts wherever the user looks by then.
-    const { center_ra: _ra, center_dec: _dec, ...kept } = edits;
-    useDraftChanges.setState({ [subject]: kept });
-  }
+export function changeDraft(subject: string, change: Partial<PlanDraft>): void {
+  useDraftChanges.setState((all) => ({ [subject]: { ...all[subject], ...change } }));
 }
 
-/** Where the object is at the chart's time; with no object, the middle of the view. */
-export function newDraft(object: SkyObject | null): PlanDraft {
+export const discardDraft = (subject: string): void =>
+  useDraftChanges.setState({ [subject]: undefined });
+
+/** The next frame without a subject starts wherever the user looks by then. */
+export function forgetViewCenter(): void {
+  const changes = useDraftChanges.getState()[VIEW_SUBJECT] ?? {};
+  const { center_ra: _ra, center_dec: _dec, ...kept } = changes;
+  useDraftChanges.setState({ [VIEW_SUBJECT]: kept });
+}
+
+/** Where the object is at the chart's time; with no object, the middle of the view, once drawn. */
+export function newDraft(object: SkyObject | null): PlanDraft | null {
   const place = object
     ? placeOf(object.locus, skyFrameAt(simUtcMs(), useLocationStore.getState().site)).j2000
     : useViewStore.getState().restingCenter;
+  if (!place) return null;
   return {
     name: (object ? `${object.name} mosaic` : 'Mosaic').slice(0, MAX_NAME_LENGTH),
     equipment_id: '',
-    // Until the sky has been drawn there is no view, so start at the celestial pole.
-    center_ra: place?.raDeg ?? 0,
-    center_dec: place?.decDeg ?? 90,
+    center_ra: place.raDeg,
+    center_dec: place.decDeg,
     rows: 2,
     cols: 2,
     overlap_pct: 20,

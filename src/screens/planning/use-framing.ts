@@ -23,10 +23,12 @@ export function useFraming(
     return () => useViewStore.setState({ framing: null, onPlaceTap: null });
   }, [mosaic, onChange]);
 
+  // The room for the grid changes with the sheet: when it opens, and when the phone is turned.
+  const sheetRect = useViewStore((state) => state.sheetRect);
   const fitDiameterDeg = Math.hypot(mosaic.totalField.widthDeg, mosaic.totalField.heightDeg);
   useEffect(() => {
     turnView({ locus: { raDeg: center_ra, decDeg: center_dec }, fitDiameterDeg });
-  }, [center_ra, center_dec, fitDiameterDeg]);
+  }, [center_ra, center_dec, fitDiameterDeg, sheetRect]);
 
   return mosaic;
 }
