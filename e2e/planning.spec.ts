@@ -216,7 +216,10 @@ test('edits outlast their screen until they are saved or discarded, and a plan f
 test('Save and Export are in sight in landscape, and in reach with doubled text', async ({
   page,
 }) => {
-  await seed(page, [PLAN, { ...PLAN, id: 'long', name: 'Wm '.repeat(13).trim() }]);
+  await seed(page, [
+    { ...PLAN, rotation_deg: 344 },
+    { ...PLAN, id: 'long', name: 'Wm '.repeat(13).trim() },
+  ]);
   await page.setViewportSize({ width: 844, height: 390 });
   await openApp(page, `/mosaic?plan=${PLAN.id}&${STILL}`);
   for (const name of ['Increase Rows', '+15°', 'Save plan', 'Export']) {
