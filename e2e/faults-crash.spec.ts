@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
 import { serveSite } from '../scripts/browser';
@@ -73,4 +75,14 @@ test('a request or a socket to another origin counts as a fault', async ({ page,
   await expect.poll(() => faults.length).toBe(2);
   other.close();
   expect(faults.splice(0).join()).toMatch(/Left the origin.*Web socket/);
+});
+
+test("every spec runs under that guard, and none on Playwright's bare test", () => {
+  const unguarded = readdirSync('e2e')
+    .filter((name) => name.endsWith('.spec.ts'))
+    .filter(
+      (name) =>
+        !/\{[^}]*\btest\b[^}]*\} from '\.\/support'/.test(readFileSync(`e2e/${name}`, 'utf8')),
+    );
+  expect(unguarded).toEqual([]);
 });
