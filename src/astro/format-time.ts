@@ -1,6 +1,7 @@
 import type { TimeZoneChoice } from './civil-time';
 import { civilFromUtcMs } from './civil-time';
 import { twoDigits } from './format-number';
+import { MS_PER_MINUTE } from './time';
 
 const MONTHS = [
   'January',
@@ -42,6 +43,14 @@ export function formatOffset(utcMs: number, zone: TimeZoneChoice): string {
   const minutes = size % 60 === 0 ? '' : `:${twoDigits(size % 60)}`;
   return `UTC${offsetMinutes < 0 ? '−' : '+'}${Math.floor(size / 60)}${minutes}`;
 }
+
+/** "2 Aug 2027, 22:05 UTC+2" */
+export const formatMoment = (utcMs: number, zone: TimeZoneChoice): string =>
+  `${formatDate(utcMs, zone)}, ${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
+
+/** For an event's time, before it is formatted: the formats drop the seconds, as a clock does. */
+export const nearestMinuteMs = (utcMs: number): number =>
+  Math.round(utcMs / MS_PER_MINUTE) * MS_PER_MINUTE;
 
 /** "August 2027". Months start at 1. */
 export const formatMonth = (year: number, month: number): string =>

@@ -14,12 +14,11 @@ import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { ListRow } from '@/components/ListRow';
 import { LocationPrompt } from '@/components/LocationPrompt';
-import { backToSky } from '@/components/navigation';
+import { goToTarget } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useLocationStore } from '@/stores/location.store';
 import { useSettingsStore } from '@/stores/settings.store';
-import { goToTarget } from '@/stores/target.store';
 import { setSimTime, useSimUtcMs } from '@/stores/time.store';
 
 import { dayNote, eventDetail, eventTitle } from './event-text';
@@ -45,7 +44,6 @@ function iconOf(event: SkyEvent): IconName {
 function showEvent({ viewUtcMs, objectId }: SkyEvent): void {
   setSimTime(viewUtcMs);
   goToTarget(knownObject(objectId)!);
-  backToSky();
 }
 
 export function CalendarScreen(): ReactElement {

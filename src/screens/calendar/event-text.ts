@@ -2,8 +2,9 @@ import { bodyAt } from '@/astro/bodies';
 import type { TimeZoneChoice } from '@/astro/civil-time';
 import type { EclipseEvent, ShowerEvent, SkyEvent } from '@/astro/events/month';
 import { activeShowers } from '@/astro/events/shower-peaks';
-import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { formatClock, formatDate, formatMoment, nearestMinuteMs } from '@/astro/format-time';
 import { skyFrameAt } from '@/astro/frames';
+import { clamp } from '@/astro/vector';
 
 const PHASE_TITLES = {
   new: 'New Moon',
@@ -45,7 +46,8 @@ function showerNote(event: ShowerEvent, zone: TimeZoneChoice): string {
   if (watch.sunAltDeg > BRIGHT_SKY_SUN_ALT_DEG) return `${rate} The sky does not get dark here.`;
   if (watch.radiantAltDeg < 0)
     return `${rate} The radiant is below the horizon while it is dark here.`;
-  const when = `${formatDate(watch.utcMs, zone)} at ${formatClock(watch.utcMs, zone)}`;
+  const bestUtcMs = nearestMinuteMs(watch.utcMs);
+  const when = `${formatDate(bestUtcMs, zone)} at ${formatClock(bestUtcMs, zone)}`;
   return `${rate} Best on ${when}, with the Moon ${moonDown ? 'down' : 'up'}.`;
 }
 
@@ -54,11 +56,12 @@ function eclipseNote({ eclipse, local }: EclipseEvent, zone: TimeZoneChoice): st
   const { depth, obscuration } = local.best;
   const body = eclipse.body === 'sun' ? 'Sun' : 'Moon';
   // A partial eclipse must not round to none or all.
-  const share = percent(Math.min(0.99, Math.max(0.01, obscuration)));
+  const share = percent(clamp(obscuration, 0.01, 0.99));
   const covered = depth === 'partial' || depth === 'annular' ? `, ${share} covered` : '';
+  const clock = (utcMs: number): string => formatClock(nearestMinuteMs(utcMs), zone);
   return [
     `Visible from here: ${depth}${covered}.`,
-    `From ${formatClock(local.beginUtcMs, zone)} to ${formatClock(local.endUtcMs, zone)}.`,
+    `From ${clock(local.beginUtcMs)} to ${clock(local.endUtcMs)}.`,
     !local.upAtBegin && `The ${body} rises after the start.`,
     !local.upAtEnd && `The ${body} sets before the end.`,
     eclipse.body === 'sun' && 'Use a solar filter.',
@@ -69,8 +72,7 @@ function eclipseNote({ eclipse, local }: EclipseEvent, zone: TimeZoneChoice): st
 
 /** The moment on one line, and what to expect on the next. */
 export function eventDetail(event: SkyEvent, located: boolean, zone: TimeZoneChoice): string {
-  const { utcMs } = event;
-  const when = `${formatDate(utcMs, zone)}, ${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
+  const when = formatMoment(nearestMinuteMs(event.utcMs), zone);
   if (event.kind === 'shower') return `${when}\n${showerNote(event, zone)}`;
   if (event.kind === 'eclipse')
     return `${when}\n${located ? eclipseNote(event, zone) : 'Set a location to see if it is visible.'}`;

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { formatClock } from '@/astro/format-time';
+import { formatClock, nearestMinuteMs } from '@/astro/format-time';
 import type { Locus } from '@/astro/locus';
 import { nightAt, riseSetIn } from '@/astro/night';
 import type { Site } from '@/astro/site';
@@ -35,7 +35,7 @@ export function NightDetails({ locus, site, utcMs }: NightDetailsProps): ReactEl
         <View aria-hidden className="flex-row justify-between">
           {TICKS.map((tick) => (
             <Label key={tick} variant="caption" tone="muted">
-              {formatClock(startUtcMs + tick * (endUtcMs - startUtcMs), zone)}
+              {formatClock(nearestMinuteMs(startUtcMs + tick * (endUtcMs - startUtcMs)), zone)}
             </Label>
           ))}
         </View>

@@ -6,16 +6,17 @@ import type { SkyObject } from '@/catalog/sky-object';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { LocationPrompt } from '@/components/LocationPrompt';
+import { turnUnlessInAr } from '@/components/navigation';
 import { useLocationStore } from '@/stores/location.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useSimUtcMs } from '@/stores/time.store';
-import { turnView, useViewStore } from '@/stores/view.store';
+import { useViewStore } from '@/stores/view.store';
 
 import { PlanningActions } from '../planning/PlanningActions';
 import { FactGrid } from './FactGrid';
-import { sentenceOf } from './night-facts';
 import { NightDetails } from './NightDetails';
 import { factsOf } from './object-facts';
+import { sentenceOf } from './object-sentence';
 import { TargetButton } from './TargetButton';
 
 const REFRESH_MS = 1000;
@@ -36,9 +37,7 @@ export function ObjectDetails({ object }: ObjectDetailsProps): ReactElement {
   }, [object.id]);
 
   // The sheet may have opened over the object.
-  useEffect(() => {
-    if (!useSettingsStore.getState().ar) turnView({ locus: object.locus });
-  }, [object.locus]);
+  useEffect(() => turnUnlessInAr(object.locus), [object.locus]);
 
   return (
     <>

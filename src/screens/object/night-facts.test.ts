@@ -1,8 +1,6 @@
-import { skyFrameAt } from '@/astro/frames';
 import { nightAt, riseSetIn } from '@/astro/night';
-import { knownObject } from '@/catalog/objects';
 
-import { riseSetFacts, sentenceOf } from './night-facts';
+import { riseSetFacts } from './night-facts';
 
 function sunFacts(latDeg: number, lonDeg: number, iso: string) {
   const night = nightAt(Date.parse(iso), { latDeg, lonDeg, elevM: 0 });
@@ -29,12 +27,24 @@ test('events are in order, with their dates', () => {
   ]);
 });
 
-test('one sentence says what it is and where to look', () => {
-  const utcMs = Date.UTC(2027, 7, 2, 22, 5);
-  const frame = skyFrameAt(utcMs, { latDeg: 48, lonDeg: 11, elevM: 0 });
-  expect(sentenceOf(knownObject('M31')!, frame)).toBe(
-    'M31 is a spiral galaxy, now halfway up in the northeast.',
-  );
-  expect(sentenceOf(knownObject('sun')!, frame)).toMatch(/out of sight.*solar filter/);
-  expect(sentenceOf(knownObject('M45')!, skyFrameAt(utcMs, null))).toBe('M45 is an open cluster.');
+test.each([
+  ['2026-01-09T22:00Z', '23:11', '9 Jan 2026'],
+  ['2026-01-10T22:00Z', '00:20', '11 Jan 2026'],
+])('the moonrise after %s is given to the nearest minute', (iso, value, date) => {
+  const night = nightAt(Date.parse(iso), { latDeg: 48, lonDeg: 11, elevM: 0 });
+  expect(riseSetFacts(riseSetIn(night, 'moon'), 'utc')).toContainEqual({
+    label: 'Rise',
+    value,
+    note: `UTC\n${date}`,
+  });
+});
+
+test('a time that rounds up to midnight takes the next date', () => {
+  const riseUtcMs = Date.UTC(2026, 11, 31, 23, 59, 31);
+  const events = { riseUtcMs, transitUtcMs: null, setUtcMs: null, upAtStart: false };
+  expect(riseSetFacts(events, 'utc')[0]).toEqual({
+    label: 'Rise',
+    value: '00:00',
+    note: 'UTC\n1 Jan 2027',
+  });
 });

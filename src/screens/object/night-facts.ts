@@ -1,13 +1,8 @@
-import { placeOf } from '@/astro/apparent';
 import type { TimeZoneChoice } from '@/astro/civil-time';
-import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
-import type { SkyFrame } from '@/astro/frames';
-import { isUp, type RiseSet } from '@/astro/rise-set';
-import type { SkyObject } from '@/catalog/sky-object';
+import { formatClock, formatDate, formatOffset, nearestMinuteMs } from '@/astro/format-time';
+import type { RiseSet } from '@/astro/rise-set';
 
 import type { Fact } from './object-facts';
-
-const DIRECTIONS = 'north northeast east southeast south southwest west northwest'.split(' ');
 
 /** In the order that they happen. Each time has its offset, which can change during a night. */
 export function riseSetFacts(events: RiseSet, zone: TimeZoneChoice): Fact[] {
@@ -18,7 +13,7 @@ export function riseSetFacts(events: RiseSet, zone: TimeZoneChoice): Fact[] {
     ['Set', setUtcMs],
   ];
   const facts: Fact[] = times
-    .flatMap(([label, utcMs]) => (utcMs === null ? [] : [{ label, utcMs }]))
+    .flatMap(([label, utcMs]) => (utcMs === null ? [] : [{ label, utcMs: nearestMinuteMs(utcMs) }]))
     .sort((a, b) => a.utcMs - b.utcMs)
     .map(({ label, utcMs }) => ({
       label,
@@ -31,25 +26,4 @@ export function riseSetFacts(events: RiseSet, zone: TimeZoneChoice): Fact[] {
   if (riseUtcMs === null) facts.push({ label: 'Rise', value: 'Stays down' });
   if (setUtcMs === null) facts.push({ label: 'Set', value: 'Stays up' });
   return facts;
-}
-
-function whereToLook({ locus }: SkyObject, frame: SkyFrame): string {
-  const { horizontal } = placeOf(locus, frame);
-  if (!horizontal) return '';
-  if (!isUp(locus, frame)) return ', now out of sight';
-  if (horizontal.altDeg >= 80) return ', now almost overhead';
-  const height = horizontal.altDeg < 25 ? 'low' : horizontal.altDeg < 55 ? 'halfway up' : 'high';
-  return `, now ${height} in the ${DIRECTIONS[Math.round(horizontal.azDeg / 45) % 8]}`;
-}
-
-function whatItIs({ kind, name, typeLabel }: SkyObject): string {
-  if (kind === 'sun') return 'The Sun is our own star';
-  if (kind === 'moon') return 'The Moon is Earth’s natural satellite';
-  return `${name} is ${/^[aeiou]/i.test(typeLabel) ? 'an' : 'a'} ${typeLabel}`;
-}
-
-/** "M31 is a spiral galaxy, now halfway up in the northeast." */
-export function sentenceOf(object: SkyObject, frame: SkyFrame): string {
-  const warning = object.kind === 'sun' ? ' Never look at it without a solar filter.' : '';
-  return `${whatItIs(object)}${whereToLook(object, frame)}.${warning}`;
 }

@@ -47,3 +47,9 @@ test('without a location there is no altitude or azimuth', () => {
   expect(horizon).toBeNull();
   expect(Object.keys(values)).toEqual(['RA / Dec (J2000)', 'RA / Dec (of date)']);
 });
+
+test('a right ascension just short of a turn reads 0°, not 360°', () => {
+  const object = { ...knownObject('M31')!, locus: { raDeg: 359.99999, decDeg: 10 } };
+  const { coordinates } = factsOf(object, skyFrameAt(AUGUST_NIGHT, null), 'decimal');
+  expect(coordinates[0]!.value).toBe('0.0000°\n10.0000°');
+});

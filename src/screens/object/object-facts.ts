@@ -24,7 +24,7 @@ export interface Fact {
   note?: string;
 }
 
-export interface ObjectFacts {
+interface ObjectFacts {
   /** Null without a location. */
   horizon: 'above' | 'below' | null;
   facts: Fact[];
@@ -33,17 +33,18 @@ export interface ObjectFacts {
 
 type CoordinateUnit = Settings['coordinateUnit'];
 
+/** So that 359.999° reads 0.00°, not 360.00°. */
+const formatTurn = (deg: number, digits: number): string =>
+  formatDegrees(Number(deg.toFixed(digits)) % 360, digits);
+
 const raDecText = ({ raDeg, decDeg }: RaDec, unit: CoordinateUnit): string =>
   unit === 'decimal'
-    ? `${formatDegrees(raDeg, 4)}\n${formatDegrees(decDeg, 4)}`
+    ? `${formatTurn(raDeg, 4)}\n${formatDegrees(decDeg, 4)}`
     : `${formatRa(raDeg)}\n${formatDec(decDeg)}`;
-
-/** So that 359.999° reads 0.00°, not 360.00°. */
-const roundedAzDeg = (azDeg: number): number => (Math.round(azDeg * 100) / 100) % 360;
 
 const horizontalFacts = ({ altDeg, azDeg }: AltAz): Fact[] => [
   { label: 'Altitude', value: formatDegrees(altDeg, 2) },
-  { label: 'Azimuth', value: `${formatDegrees(roundedAzDeg(azDeg), 2)} ${compassPoint(azDeg)}` },
+  { label: 'Azimuth', value: `${formatTurn(azDeg, 2)} ${compassPoint(azDeg)}` },
 ];
 
 function appearanceFacts(object: SkyObject, frame: SkyFrame): Fact[] {

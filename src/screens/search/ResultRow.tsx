@@ -10,6 +10,7 @@ import { magnitudeAt } from '@/catalog/best-now';
 import type { SkyObject } from '@/catalog/sky-object';
 import { AltitudeCurve } from '@/components/AltitudeCurve';
 import { Label } from '@/components/Label';
+import { goToTarget } from '@/components/navigation';
 import { Touchable } from '@/components/Touchable';
 import { useLargeText } from '@/components/typography';
 
@@ -20,14 +21,12 @@ interface ResultRowProps {
   frame: SkyFrame;
   /** The frame is that of the coming nightfall, not of the sky on show. */
   later?: boolean;
-  onChoose: (object: SkyObject) => void;
 }
 
 export const ResultRow = memo(function ResultRow({
   object,
   frame,
   later,
-  onChoose,
 }: ResultRowProps): ReactElement {
   const stacked = useLargeText();
   const vmag = magnitudeAt(object, frame);
@@ -36,7 +35,7 @@ export const ResultRow = memo(function ResultRow({
   return (
     <Touchable
       testID="search-result"
-      onPress={() => onChoose(object)}
+      onPress={() => goToTarget(object)}
       className={`gap-3 rounded-control border border-edge bg-panel px-4 py-3 ${stacked ? '' : 'flex-row items-center'}`}
     >
       <View className={stacked ? '' : 'flex-1'}>

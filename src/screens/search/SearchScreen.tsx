@@ -2,17 +2,15 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { skyFrameAt } from '@/astro/frames';
-import type { SkyObject } from '@/catalog/sky-object';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { backToSky } from '@/components/navigation';
+import { goToTarget } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { useLargeText } from '@/components/typography';
 import { useLocationStore } from '@/stores/location.store';
-import { goToTarget } from '@/stores/target.store';
 import { useSimUtcMs } from '@/stores/time.store';
 
 import { ResultRow } from './ResultRow';
@@ -21,11 +19,6 @@ import { useMatches } from './use-matches';
 
 const REFRESH_MS = 30_000;
 const PAGE_ROWS = 12;
-
-function choose(object: SkyObject): void {
-  goToTarget(object);
-  backToSky();
-}
 
 export function SearchScreen(): ReactElement {
   const [typed, setTyped] = useState('');
@@ -45,7 +38,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function results(): ReactElement {
-    if (!shown.query) return <Suggestions frame={frame} onChoose={choose} />;
+    if (!shown.query) return <Suggestions frame={frame} />;
     if (!shown.matches) return <Label tone="muted">Reading the star catalog…</Label>;
     if (shown.matches.length === 0) {
       return (
@@ -59,7 +52,7 @@ export function SearchScreen(): ReactElement {
     return (
       <View className="gap-2">
         {shown.matches.slice(0, rowCount).map((object) => (
-          <ResultRow key={object.id} object={object} frame={frame} onChoose={choose} />
+          <ResultRow key={object.id} object={object} frame={frame} />
         ))}
         {shown.matches.length > rowCount && (
           <Button
@@ -79,7 +72,7 @@ export function SearchScreen(): ReactElement {
       placeholder={largeText ? 'Name or id' : 'Search: Jupiter, Orion, M31'}
       value={typed}
       onChangeText={type}
-      onSubmitEditing={() => matches?.[0] && choose(matches[0])}
+      onSubmitEditing={() => matches?.[0] && goToTarget(matches[0])}
       trailing={
         typed !== '' && (
           <IconButton icon="close" label="Clear text" tone="muted" onPress={() => type('')} />

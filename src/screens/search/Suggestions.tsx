@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { SkyFrame } from '@/astro/frames';
 import { bestToSee, nightfallAfter } from '@/catalog/best-now';
-import type { SkyObject } from '@/catalog/sky-object';
 import { Label } from '@/components/Label';
 import { LocationPrompt } from '@/components/LocationPrompt';
 import { Section } from '@/components/Section';
@@ -12,11 +11,10 @@ import { ResultRow } from './ResultRow';
 
 interface SuggestionsProps {
   frame: SkyFrame;
-  onChoose: (object: SkyObject) => void;
 }
 
 /** What Search offers before any typing: the best now and, until dark, what else tonight brings. */
-export function Suggestions({ frame, onChoose }: SuggestionsProps): ReactElement {
+export function Suggestions({ frame }: SuggestionsProps): ReactElement {
   const limitMag = useSettingsStore((settings) => settings.limitMag);
   const { now, nightfall, tonight } = useMemo(() => {
     const now = bestToSee(frame, limitMag);
@@ -35,20 +33,14 @@ export function Suggestions({ frame, onChoose }: SuggestionsProps): ReactElement
         <Section title={frame.site ? 'Best to see now' : 'Highlights of the sky'}>
           {!frame.site && <LocationPrompt />}
           {now.map((object) => (
-            <ResultRow key={object.id} object={object} frame={frame} onChoose={onChoose} />
+            <ResultRow key={object.id} object={object} frame={frame} />
           ))}
         </Section>
       )}
       {nightfall && tonight.length > 0 && (
         <Section title="Tonight">
           {tonight.map((object) => (
-            <ResultRow
-              key={object.id}
-              later
-              object={object}
-              frame={nightfall}
-              onChoose={onChoose}
-            />
+            <ResultRow key={object.id} later object={object} frame={nightfall} />
           ))}
         </Section>
       )}

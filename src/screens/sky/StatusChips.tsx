@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { formatClock, formatMoment, formatOffset } from '@/astro/format-time';
 import { Chip } from '@/components/Chip';
 import { openFromSky, openObject } from '@/components/navigation';
 import { SkyControl } from '@/components/SkyControl';
 import { useLargeText } from '@/components/typography';
 import { useSkyObject } from '@/stores/catalog.store';
 import { useLocationStore } from '@/stores/location.store';
-import { useSettingsStore } from '@/stores/settings.store';
-import { setTarget } from '@/stores/target.store';
+import { changeSettings, useSettingsStore } from '@/stores/settings.store';
 import { goLive, useSimUtcMs, useTimeStore } from '@/stores/time.store';
 
 import { formatLatLon } from '../locations/format-site';
@@ -44,8 +43,8 @@ function TimeChip({ cramped }: StatusChipsProps): ReactElement {
   const live = useTimeStore((state) => state.live);
   const zone = useSettingsStore((settings) => settings.timeZone);
   const utcMs = useSimUtcMs(live ? CLOCK_REFRESH_MS : PLAYING_REFRESH_MS);
-  const clock = `${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
   if (live) {
+    const clock = `${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
     return (
       <Chip
         testID="time-chip"
@@ -58,7 +57,7 @@ function TimeChip({ cramped }: StatusChipsProps): ReactElement {
     );
   }
   const badge = isApproximate(utcMs) ? 'Not live, approx.' : 'Not live';
-  const moment = `${formatDate(utcMs, zone)}, ${clock}`;
+  const moment = formatMoment(utcMs, zone);
   return (
     <Chip
       testID="time-chip"
@@ -83,7 +82,7 @@ function TargetChip(): ReactElement | null {
       label={target.name}
       accessibilityLabel={`Target: ${target.name}. Show details`}
       onPress={() => openObject(target.id)}
-      clear={{ label: 'Clear target', onPress: () => setTarget(null) }}
+      clear={{ label: 'Clear target', onPress: () => changeSettings({ targetId: null }) }}
     />
   );
 }

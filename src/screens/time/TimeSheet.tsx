@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatClock, formatDate, formatOffset } from '@/astro/format-time';
+import { formatMoment } from '@/astro/format-time';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -16,7 +16,7 @@ export function TimeSheet(): ReactElement {
   const zone = useSettingsStore((settings) => settings.timeZone);
   const live = useTimeStore((state) => state.live);
   const utcMs = useSimUtcMs(live ? 1000 : 250);
-  const moment = `${formatDate(utcMs, zone)}, ${formatClock(utcMs, zone)} ${formatOffset(utcMs, zone)}`;
+  const moment = formatMoment(utcMs, zone);
   return (
     <Sheet
       title="Time"
