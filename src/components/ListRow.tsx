@@ -6,7 +6,7 @@ import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 import { useLargeText } from './typography';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   detail?: string;
   icon?: IconName;

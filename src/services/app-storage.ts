@@ -14,7 +14,7 @@ interface Collection<T> {
 }
 
 /** Every call rejects if the device refuses it, and a rejected write changes nothing. */
-export interface AppStorage {
+interface AppStorage {
   settings: {
     get(): Promise<Settings>;
     save(patch: Partial<Settings>): Promise<void>;

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { equipmentSchema, mosaicPlanSchema, nameKey, planningSchema } from './planning-records';
-import { locationSchema, type SavedLocation, type Settings, settingsSchema } from './records';
+import { equipmentSchema, mosaicPlanSchema, planningSchema } from './planning-records';
+import {
+  locationSchema,
+  nameKey,
+  type SavedLocation,
+  type Settings,
+  settingsSchema,
+} from './records';
 import type { DocumentFormat } from './stored-document';
 
 const fieldsSchema = z.record(z.string(), z.unknown()).catch({});

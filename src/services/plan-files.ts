@@ -2,14 +2,11 @@ import { formatDec, formatRa } from '@/astro/format-angle';
 import { layOutMosaic } from '@/astro/mosaic';
 import { arcsecPerPixel, fieldOfView } from '@/astro/optics';
 
-import type { Equipment, MosaicPlan } from './planning-records';
+import type { Equipment, UnsavedPlan } from './planning-records';
 import type { TextFile } from './sharing';
 
 const PLACE_DIGITS = 6;
 const ANGLE_DIGITS = 3;
-
-/** A plan need not be saved to be exported. */
-export type UnsavedPlan = Omit<MosaicPlan, 'id' | 'updated_at'>;
 
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, numberBetween } from './records';
+import { nameKey, nameSchema, numberBetween } from './records';
 
 export const PANEL_COUNT_RANGE = { min: 1, max: 10 } as const;
 export const OVERLAP_RANGE_PCT = { min: 0, max: 50 } as const;
 
 const id = z.string().min(1);
-const name = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters at most.`);
 const sensorMm = numberBetween(1, 100, ' mm');
 const pixels = numberBetween(100, 20000, ' px').int();
 const panelCount = numberBetween(PANEL_COUNT_RANGE.min, PANEL_COUNT_RANGE.max).int();
@@ -18,7 +13,7 @@ const turnDeg = z.number().min(0).lt(360);
 
 export const equipmentSchema = z.object({
   id,
-  name,
+  name: nameSchema,
   focal_mm: numberBetween(10, 10000, ' mm'),
   reducer: numberBetween(0.3, 3),
   sensor_w_mm: sensorMm,
@@ -30,7 +25,7 @@ export const equipmentSchema = z.object({
 
 export const mosaicPlanSchema = z.object({
   id,
-  name,
+  name: nameSchema,
   equipment_id: id,
   center_ra: turnDeg,
   center_dec: numberBetween(-90, 90, '°'),
@@ -44,8 +39,8 @@ export const mosaicPlanSchema = z.object({
 export type Equipment = z.infer<typeof equipmentSchema>;
 export type MosaicPlan = z.infer<typeof mosaicPlanSchema>;
 
-/** Two names are the same when their keys are. */
-export const nameKey = (text: string): string => text.trim().normalize().toLowerCase();
+/** A plan need not be saved to be drawn or exported. */
+export type UnsavedPlan = Omit<MosaicPlan, 'id' | 'updated_at'>;
 
 /** One document, so that a setup and its plans go in a single write. */
 export const planningSchema = z

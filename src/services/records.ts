@@ -13,6 +13,15 @@ export function numberBetween(min: number, max: number, unit = ''): z.ZodNumber 
   return z.number(message).min(min, message).max(max, message);
 }
 
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters at most.`);
+
+/** Two names are the same when their keys are. */
+export const nameKey = (name: string): string => name.trim().normalize().toLowerCase();
+
 /** Holds a typed value to the rule of the field that it is meant for. */
 export function checked<T>(typed: Typed<T>, rule: z.ZodType<T>): Typed<T> {
   if ('cause' in typed) return typed;
@@ -47,7 +56,7 @@ export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export const locationSchema = z.object({
   id: z.string().min(1),
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters at most.`),
+  name: nameSchema,
   lat: numberBetween(-90, 90, '°'),
   lon: numberBetween(-180, 180, '°'),
   elev_m: numberBetween(ELEVATION_RANGE_M.min, ELEVATION_RANGE_M.max, ' m'),

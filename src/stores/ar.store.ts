@@ -13,7 +13,7 @@ import type { CameraPermission } from '@/services/device/device';
 import { changeSettings, useSettingsStore } from './settings.store';
 
 /** What stands between the sensors and a view that points true. */
-export type SensorFault = 'no-sensors' | 'no-compass' | 'unreliable-compass';
+type SensorFault = 'no-sensors' | 'no-compass' | 'unreliable-compass';
 
 /** Nothing here changes per frame: the pose goes through `arPose`. */
 interface ArState {

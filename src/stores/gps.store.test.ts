@@ -10,7 +10,6 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   );
   return new services.MemoryStore();
 });
-jest.mock('expo-modules-core', () => ({ uuid: { v4: jest.requireActual('crypto').randomUUID } }));
 jest.mock('@/services/device.service', () => ({ device: {} }));
 
 test('a place typed during a slow search ends the search, and stays in use', async () => {

@@ -1,8 +1,8 @@
-import { uuid } from 'expo-modules-core';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { Site } from '@/astro/site';
+import { newRecordId } from '@/services/record-id';
 import type { SavedLocation } from '@/services/records';
 import { storage } from '@/services/storage.service';
 
@@ -52,7 +52,7 @@ export async function chooseLocation(id: string): Promise<void> {
 /** Saves a location and observes from it. With an id it replaces the one that has it. */
 export async function saveLocation(
   place: Omit<SavedLocation, 'id'>,
-  id = uuid.v4(),
+  id = newRecordId(),
 ): Promise<boolean> {
   const write = storage.locations.save({ ...place, id }).then(loadLocations);
   const written = await reportedWrite('save the location', write);

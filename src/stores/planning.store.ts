@@ -1,8 +1,7 @@
-import { uuid } from 'expo-modules-core';
 import { create } from 'zustand';
 
-import type { UnsavedPlan } from '@/services/plan-files';
-import type { Equipment, MosaicPlan } from '@/services/planning-records';
+import type { Equipment, MosaicPlan, UnsavedPlan } from '@/services/planning-records';
+import { newRecordId } from '@/services/record-id';
 import { storage } from '@/services/storage.service';
 
 import { reportedWrite } from './notice.store';
@@ -27,7 +26,7 @@ export function saveEquipment(
   values: Omit<Equipment, 'id' | 'created_at'>,
   previous?: Equipment,
 ): Promise<boolean> {
-  const setup = { id: uuid.v4(), created_at: new Date().toISOString(), ...previous, ...values };
+  const setup = { id: newRecordId(), created_at: new Date().toISOString(), ...previous, ...values };
   return apply('save the setup', storage.equipment.save(setup));
 }
 
@@ -36,7 +35,7 @@ export const deleteEquipment = (id: string): Promise<boolean> =>
   apply('delete the setup', storage.equipment.remove(id));
 
 /** Gives the plan's id, or null if it could not be written. */
-export async function savePlan(plan: UnsavedPlan, id = uuid.v4()): Promise<string | null> {
+export async function savePlan(plan: UnsavedPlan, id = newRecordId()): Promise<string | null> {
   const write = storage.plans.save({ ...plan, id, updated_at: new Date().toISOString() });
   return (await apply('save the plan', write)) ? id : null;
 }

@@ -12,7 +12,12 @@ import { saveLocation, useLocationStore } from '@/stores/location.store';
 import { showToast } from '@/stores/notice.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
-import { type DraftErrors, EMPTY_DRAFT, type LocationDraft, readDraft } from './location-draft';
+import {
+  type DraftErrors,
+  EMPTY_DRAFT,
+  type LocationDraft,
+  readLocationDraft,
+} from './location-draft';
 
 const COORDINATES = [
   { field: 'lat', label: 'Latitude', placeholder: 'e.g. 48.14 N' },
@@ -31,7 +36,7 @@ export function LocationForm(): ReactElement {
 
   async function save(): Promise<void> {
     if (saving) return;
-    const result = readDraft(draft, useLocationStore.getState().locations, unit);
+    const result = readLocationDraft(draft, useLocationStore.getState().locations, unit);
     if ('errors' in result) return setErrors(result.errors);
     setErrors({});
     setSaving(true);

@@ -1,16 +1,16 @@
-import { EMPTY_DRAFT, readDraft } from './location-draft';
+import { EMPTY_DRAFT, readLocationDraft } from './location-draft';
 
 const DRAFT = { ...EMPTY_DRAFT, lat: '0', lon: '0' };
 const FIRST = { id: 'a', name: 'Location 1', lat: 1, lon: 1, elev_m: 0, is_gps: false };
 
 test('a typed 0, 0 is accepted, and the name and elevation are optional', () => {
-  expect(readDraft(DRAFT, [FIRST])).toEqual({
+  expect(readLocationDraft(DRAFT, [FIRST])).toEqual({
     place: { name: 'Location 2', lat: 0, lon: 0, elev_m: 0, is_gps: false },
   });
 });
 
 test('an empty form is not 0, 0', () => {
-  expect(readDraft(EMPTY_DRAFT, [])).toEqual({
+  expect(readLocationDraft(EMPTY_DRAFT, [])).toEqual({
     errors: { lat: expect.any(String), lon: expect.any(String) },
   });
 });
@@ -20,12 +20,14 @@ test.each([
   ['519,5', 519.5],
   ['-430', -430],
 ] as const)('an elevation of %s is read as %s m', (elevation, meters) => {
-  expect(readDraft({ ...DRAFT, elevation }, [])).toMatchObject({ place: { elev_m: meters } });
+  expect(readLocationDraft({ ...DRAFT, elevation }, [])).toMatchObject({
+    place: { elev_m: meters },
+  });
 });
 
 test('every wrong field names its cause', () => {
   const draft = { lat: '91', lon: '11 N', elevation: '40000', name: ' location 1' };
-  expect(readDraft(draft, [FIRST])).toEqual({
+  expect(readLocationDraft(draft, [FIRST])).toEqual({
     errors: {
       lat: 'Must be between -90° and 90°.',
       lon: 'Use E or W here, not N.',
@@ -36,10 +38,10 @@ test('every wrong field names its cause', () => {
 });
 
 test('feet are stored as metres, and refused in feet', () => {
-  expect(readDraft({ ...DRAFT, elevation: '10000' }, [], 'ft')).toMatchObject({
+  expect(readLocationDraft({ ...DRAFT, elevation: '10000' }, [], 'ft')).toMatchObject({
     place: { elev_m: 3048 },
   });
-  expect(readDraft({ ...DRAFT, elevation: '40000' }, [], 'ft')).toEqual({
+  expect(readLocationDraft({ ...DRAFT, elevation: '40000' }, [], 'ft')).toEqual({
     errors: { elevation: 'Must be between -1640 ft and 29527 ft.' },
   });
 });

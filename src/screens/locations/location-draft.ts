@@ -2,7 +2,14 @@ import { type ElevationUnit, METERS_PER_UNIT } from '@/astro/elevation';
 import type { Typed } from '@/astro/typed-number';
 import { parseDecimal, parseLatitude, parseLongitude, parseWhole } from '@/astro/typed-number';
 import type { SavedLocation } from '@/services/records';
-import { checked, ELEVATION_RANGE_M, locationSchema, numberBetween } from '@/services/records';
+import {
+  checked,
+  ELEVATION_RANGE_M,
+  locationSchema,
+  nameKey,
+  nameSchema,
+  numberBetween,
+} from '@/services/records';
 
 export const EMPTY_DRAFT = { lat: '', lon: '', elevation: '', name: '' };
 
@@ -23,19 +30,19 @@ function readElevationM(text: string, unit: ElevationUnit): Typed {
 
 function readName(text: string, saved: readonly SavedLocation[]): Typed<string> {
   const isTaken = (name: string): boolean =>
-    saved.some((other) => other.name.toLowerCase() === name.toLowerCase());
+    saved.some((other) => nameKey(other.name) === nameKey(name));
   let number = 1;
   while (isTaken(`Location ${number}`)) number++;
   const name = text.trim() || `Location ${number}`;
   if (isTaken(name)) return { cause: 'A saved location already has this name.' };
-  return checked({ value: name }, locationSchema.shape.name);
+  return checked({ value: name }, nameSchema);
 }
 
 const causeOf = (typed: Typed<unknown>): string | undefined =>
   'cause' in typed ? typed.cause : undefined;
 
 /** The location that the form describes, or the cause for each field that is wrong. */
-export function readDraft(
+export function readLocationDraft(
   draft: LocationDraft,
   saved: readonly SavedLocation[],
   unit: ElevationUnit = 'm',

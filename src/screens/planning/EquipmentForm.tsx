@@ -39,7 +39,8 @@ interface EquipmentFormProps {
 export function EquipmentForm({ id }: EquipmentFormProps): ReactElement {
   const equipment = usePlanningStore((state) => state.equipment);
   const setup = equipment.find((one) => one.id === id);
-  const typed = useEquipmentDrafts((drafts) => drafts[id]);
+  const draftKey = setup?.id ?? 'new';
+  const typed = useEquipmentDrafts((drafts) => drafts[draftKey]);
   const draft = typed ?? draftOf(setup);
   const [resumed, setResumed] = useState(() => isUnsaved(typed, setup));
   const [refused, setRefused] = useState(false);
@@ -49,7 +50,7 @@ export function EquipmentForm({ id }: EquipmentFormProps): ReactElement {
   const { numbers, errors } = readEquipmentDraft(draft, others);
 
   function discard(): void {
-    useEquipmentDrafts.setState({ [id]: undefined });
+    useEquipmentDrafts.setState({ [draftKey]: undefined });
     setResumed(false);
     setRefused(false);
   }
@@ -70,7 +71,7 @@ export function EquipmentForm({ id }: EquipmentFormProps): ReactElement {
     // Return in an earlier field would mark those that are still to come as wrong.
     onSubmitEditing: field === 'px_h' ? save : undefined,
     onChangeText: (text: string) =>
-      useEquipmentDrafts.setState({ [id]: { ...draft, [field]: text } }),
+      useEquipmentDrafts.setState({ [draftKey]: { ...draft, [field]: text } }),
   });
 
   return (

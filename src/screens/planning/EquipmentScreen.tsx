@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { formatOptics } from '@/astro/optics';
+import { DeletableRow } from '@/components/DeletableRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { deleteEquipment, usePlanningStore } from '@/stores/planning.store';
 
 import { AddSetupButton } from './AddSetupButton';
-import { DeletableRow } from './DeletableRow';
 import { isUnsaved, useEquipmentDrafts } from './equipment-draft';
 
 export function EquipmentScreen(): ReactElement {

@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { DeletableRow } from '@/components/DeletableRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { deletePlan, usePlanningStore } from '@/stores/planning.store';
 import { useSettingsStore } from '@/stores/settings.store';
-
-import { DeletableRow } from './DeletableRow';
 
 interface PlanRowProps {
   id: string;

@@ -4,8 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
-import { mosaicPlanSchema } from '@/services/planning-records';
-import { checked } from '@/services/records';
+import { checked, nameSchema } from '@/services/records';
 import { showToast } from '@/stores/notice.store';
 import { savePlan, usePlanningStore } from '@/stores/planning.store';
 
@@ -24,7 +23,7 @@ export function SavePlanScreen({
 }: SavePlanScreenProps): ReactElement {
   const saved = usePlanningStore((state) => state.plans.find(({ id }) => id === draft.id));
   const [saving, setSaving] = useState(false);
-  const name = checked({ value: draft.name }, mosaicPlanSchema.shape.name);
+  const name = checked({ value: draft.name }, nameSchema);
 
   async function save(replacedId?: string): Promise<void> {
     if (saving || 'cause' in name) return;

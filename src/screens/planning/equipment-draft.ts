@@ -3,8 +3,8 @@ import { shallow } from 'zustand/shallow';
 
 import type { Typed } from '@/astro/typed-number';
 import { parseDecimal, parseWhole } from '@/astro/typed-number';
-import { type Equipment, equipmentSchema, nameKey } from '@/services/planning-records';
-import { checked } from '@/services/records';
+import { type Equipment, equipmentSchema } from '@/services/planning-records';
+import { checked, nameKey, nameSchema } from '@/services/records';
 
 /** "1,200" and "12.000" group thousands, while "135.125" has decimals. */
 function parseFocalMm(text: string, example: string): Typed {
@@ -43,7 +43,7 @@ export const draftOf = (setup?: Equipment): EquipmentDraft => ({
   px_h: String(setup?.px_h ?? ''),
 });
 
-/** By setup id. Outlives the form, so that going back loses nothing that was typed. */
+/** By setup id, or `new`. Outlives the form, so that going back loses nothing that was typed. */
 export const useEquipmentDrafts = create<Record<string, EquipmentDraft | undefined>>(() => ({}));
 
 export const isUnsaved = (draft: EquipmentDraft | undefined, setup?: Equipment): boolean =>
@@ -65,7 +65,7 @@ export function readEquipmentDraft(
   }
   const complete = Object.keys(errors).length === 0;
 
-  const name = checked({ value: draft.name }, equipmentSchema.shape.name);
+  const name = checked({ value: draft.name }, nameSchema);
   if ('cause' in name) errors.name = name.cause;
   else if (others.some((other) => nameKey(other.name) === nameKey(name.value))) {
     errors.name = 'A saved setup already has this name.';

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { confirmDelete } from '@/stores/notice.store';
 
-interface DeletableRowProps {
+import { IconButton } from './IconButton';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface DeletableRowProps extends Omit<ListRowProps, 'title' | 'trailing'> {
   name: string;
-  detail: string;
   /** What the confirmation says will be lost. */
   warning?: string;
-  onPress: () => void;
   onDelete: () => void;
 }
 
