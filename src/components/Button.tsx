@@ -17,7 +17,6 @@ interface ButtonProps {
   disabled?: boolean;
   /** For placing the button, such as `grow`. */
   className?: string;
-  testID?: string;
 }
 
 export function Button({

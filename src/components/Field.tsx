@@ -32,7 +32,6 @@ interface FieldProps {
   /** A button beside the input. */
   trailing?: ReactNode;
   onSubmitEditing?: () => void;
-  testID?: string;
 }
 
 export function Field({

@@ -11,7 +11,6 @@ interface IconButtonProps {
   onPress: () => void;
   tone?: ColorToken;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({ icon, label, tone, ...touchable }: IconButtonProps): ReactElement {

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useViewStore } from '@/stores/view.store';
@@ -28,6 +28,17 @@ export function Sheet({ title, subtitle, action, children }: SheetProps): ReactE
   const landscape = useLandscape();
   useHardwareBack(goBack);
   const largeText = useLargeText();
+  const view = useRef<View>(null);
+  const window = useWindowDimensions();
+
+  const report = useCallback(() => {
+    view.current?.measure((x, y, width, height) => {
+      if (view.current) useViewStore.setState({ sheetRect: { x, y, width, height } });
+    });
+  }, []);
+
+  // On the web a layout event follows only a change of size, not of place.
+  useEffect(report, [report, window]);
   useEffect(() => () => useViewStore.setState({ sheetRect: null }), []);
 
   const corner = { right: insets.right + MARGIN_PT, bottom: insets.bottom + MARGIN_PT };
@@ -43,12 +54,11 @@ export function Sheet({ title, subtitle, action, children }: SheetProps): ReactE
 
   return (
     <View
-      // On the web a layout event follows only a change of size, so start afresh after a turn.
-      key={String(landscape)}
+      ref={view}
       testID="sheet"
       className="absolute overflow-hidden rounded-panel border border-edge bg-panel/90"
       style={place}
-      onLayout={({ nativeEvent: { layout } }) => useViewStore.setState({ sheetRect: layout })}
+      onLayout={report}
     >
       <View className="flex-row items-center gap-1 border-b border-edge py-1 pl-4 pr-1">
         <View className="flex-1 py-1">

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from '@/astro/vector';
+
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 
@@ -26,7 +28,7 @@ export function Stepper({
   const move = (steps: number): void => {
     // Dividing by the inverse gives 0.3 where multiplying by 0.1 would not.
     const onGrid = (Math.round(value / step) + steps) / (1 / step);
-    onChange(Math.min(max, Math.max(min, onGrid)));
+    onChange(clamp(onGrid, min, max));
   };
   return (
     <View className="flex-row flex-wrap items-center justify-between rounded-control border border-edge bg-panel py-1 pl-4 pr-1">

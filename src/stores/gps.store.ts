@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { clamp } from '@/astro/vector';
 import { device } from '@/services/device.service';
 import { ELEVATION_RANGE_M } from '@/services/records';
 
@@ -31,15 +32,17 @@ export async function locateByGps(): Promise<void> {
   });
   const answer = await device.location(search.signal);
   unsubscribe();
+  if (search.signal.aborted) return useGpsStore.setState({ locating: false });
+
   if ('site' in answer) {
     const { latDeg: lat, lonDeg: lon, elevM } = answer.site;
     // A fix from an aircraft, or with a wild height, still gives the right sky.
-    const elev_m = Math.min(Math.max(elevM, ELEVATION_RANGE_M.min), ELEVATION_RANGE_M.max);
+    const elev_m = clamp(elevM, ELEVATION_RANGE_M.min, ELEVATION_RANGE_M.max);
     const lastFix = useLocationStore.getState().locations.find(({ is_gps }) => is_gps);
     await saveLocation({ name: 'GPS position', lat, lon, elev_m, is_gps: true }, lastFix?.id);
   }
   useGpsStore.setState({
     locating: false,
-    refusal: 'refusal' in answer && !search.signal.aborted ? REFUSALS[answer.refusal] : null,
+    refusal: 'refusal' in answer ? REFUSALS[answer.refusal] : null,
   });
 }

@@ -1,7 +1,7 @@
 import { ZodError } from 'zod';
 import { create } from 'zustand';
 
-export type ToastTone = 'info' | 'error';
+type ToastTone = 'info' | 'error';
 
 interface Toast {
   message: string;
@@ -28,13 +28,17 @@ export const useNoticeStore = create<NoticeState>(() => ({
 
 /** A new message replaces plain news, but waits behind an error, which must not go unread. */
 export function showToast(message: string, tone: ToastTone = 'info'): void {
-  const { toast, waiting } = useNoticeStore.getState();
-  const errors = [...(toast ? [toast] : []), ...waiting].filter((one) => one.tone === 'error');
+  const errors = queuedToasts().filter((one) => one.tone === 'error');
   if (errors.some((error) => error.message === message)) return;
   showInOrder([...errors, { message, tone }]);
 }
 
 export const dismissToast = (): void => showInOrder(useNoticeStore.getState().waiting);
+
+function queuedToasts(): Toast[] {
+  const { toast, waiting } = useNoticeStore.getState();
+  return toast ? [toast, ...waiting] : [];
+}
 
 function showInOrder(toasts: readonly Toast[]): void {
   useNoticeStore.setState({ toast: toasts[0] ?? null, waiting: toasts.slice(1) });
@@ -56,7 +60,7 @@ export async function reportedWrite(action: string, write: Promise<unknown>): Pr
   const failure = `Could not ${action}.`;
   try {
     await write;
-    if (useNoticeStore.getState().toast?.message.startsWith(failure)) dismissToast();
+    showInOrder(queuedToasts().filter(({ message }) => !message.startsWith(failure)));
     return true;
   } catch (error) {
     // A form checks against what this tab knows, so another tab's change can still break a rule.

@@ -16,7 +16,6 @@ const SYDNEY = { latDeg: -33.9, lonDeg: 151.2, elevM: 0 };
 let mockDisk: MemoryStore;
 const mockLocation = jest.fn();
 jest.mock('@react-native-async-storage/async-storage', () => mockDisk);
-jest.mock('expo-modules-core', () => ({ uuid: { v4: jest.requireActual('crypto').randomUUID } }));
 jest.mock('@/services/device.service', () => ({ device: { location: mockLocation } }));
 
 beforeEach(() => {
@@ -80,6 +79,17 @@ test('a retry that works withdraws the error', async () => {
   await app.saveLocation(HOME);
   mockDisk.failWrites = false;
   await app.saveLocation(HOME);
+  expect(app.toast()).toBeUndefined();
+});
+
+test('a retry also withdraws an error that waits behind another', async () => {
+  const app = await launch();
+  app.showToast('An earlier fault', 'error');
+  mockDisk.failWrites = true;
+  await app.saveLocation(HOME);
+  mockDisk.failWrites = false;
+  await app.saveLocation(HOME);
+  app.dismissToast();
   expect(app.toast()).toBeUndefined();
 });
 
@@ -151,6 +161,16 @@ test('a GPS fix replaces the last one, and a refusal keeps it', async () => {
   }
   expect(app.places()).toMatchObject({ site: SYDNEY, locations: [{ is_gps: true }] });
   expect(app.useGpsStore.getState().refusal).toMatch(/denied/);
+});
+
+test('a place chosen during a search stays in use, even if a fix still arrives', async () => {
+  const app = await launch();
+  mockLocation.mockImplementationOnce(async () => {
+    await app.saveLocation(HOME);
+    return { site: SYDNEY };
+  });
+  await app.locateByGps();
+  expect(app.places().site).toEqual(HOME_SITE);
 });
 
 test('setting the time pauses the clock until it goes live again', async () => {
