@@ -2,17 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { MAX_UTC_MS, MIN_UTC_MS } from '../src/astro/time';
 import { PLAN, SETUP } from '../test/planning';
-import { expect, expectOnlyRed, openApp, storeBeforeLaunch, test } from './support';
+import { expect, expectOnlyRed, openApp, press, SKY, storeBeforeLaunch, test } from './support';
 import { lightAround, openSky, skyAtRest, viewedField } from './support/sky';
 
-const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
 const FIRST_MOMENT = `lat=90&lon=0&time=${new Date(MIN_UTC_MS).toISOString()}`;
 const LAST_MOMENT = `lat=-90&lon=180&time=${new Date(MAX_UTC_MS).toISOString()}`;
 const ABSURD = 'lat=999&lon=x&time=never&az=1e99&alt=NaN&fov=-4&limit=99&target=%00';
 const HOME = { id: 'home', name: 'Home', lat: 48, lon: 11, elev_m: 520, is_gps: false };
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 async function expectSoundText(page: Page): Promise<void> {
   expect(await page.locator('body').innerText()).not.toMatch(
@@ -66,6 +62,7 @@ test.describe('on a small screen', () => {
     for (const [link, message] of [
       ['/frame?object=M31&object=M42&', 'No object has the id “M31,M42”'],
       ['/object/%E0%A4%A?', 'Object not found'],
+      ['/equipment/constructor?', 'That setup is no longer saved'],
       ['/_sitemap?', 'This link leads nowhere'],
     ]) {
       await openApp(page, `${link}twinkle=0`);

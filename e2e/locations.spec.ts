@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, setFontScale, test } from './support';
+import { expect, openApp, press, setFontScale, test } from './support';
 
 const TIME = '2027-01-15T21:00:00Z';
 const SIRIUS = `/object/HIP32349?time=${TIME}&twinkle=0`;
@@ -32,8 +32,6 @@ async function expectSiriusFrom(page: Page, latDeg: number, lonDeg: number): Pro
   }
 }
 
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 const rows = (page: Page) => page.getByTestId('saved-location');
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
@@ -142,4 +140,11 @@ test('a change of screen does not prolong a message', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await page.clock.fastForward(1500);
   await expect(page.getByTestId('toast')).toBeHidden();
+});
+
+test('a location is saved without randomUUID, which plain HTTP hides', async ({ page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
+  await openApp(page, '/locations');
+  await enter(page, '48', '11');
+  await expect(rows(page)).toHaveCount(1);
 });

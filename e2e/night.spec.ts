@@ -2,9 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { expect, expectOnlyRed, openApp, test } from './support';
-
-const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
+import { expect, expectOnlyRed, openApp, SKY, test } from './support';
 
 /** Read from the folder, so that no new screen escapes the check. */
 const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })

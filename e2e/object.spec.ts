@@ -1,7 +1,5 @@
-import { expect, openApp, screenshotPixels, setFontScale, test } from './support';
+import { expect, openApp, screenshotPixels, setFontScale, SKY, test } from './support';
 import { openSky, skyAtRest } from './support/sky';
-
-const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
 
 test('the object sheet gives the details and sets and clears the target', async ({ page }) => {
   await openApp(page, `/object/m31?${SKY}`);

@@ -3,7 +3,16 @@ import { readFile } from 'node:fs/promises';
 import type { Download, Page } from '@playwright/test';
 
 import { manyPlans, PLAN, SETUP } from '../test/planning';
-import { expect, expectOnlyRed, openApp, setFontScale, storeBeforeLaunch, test } from './support';
+import {
+  button,
+  expect,
+  expectOnlyRed,
+  openApp,
+  press,
+  setFontScale,
+  storeBeforeLaunch,
+  test,
+} from './support';
 import { skyAtRest, viewedField } from './support/sky';
 
 const STILL = 'time=2027-01-15T21:00:00Z&twinkle=0';
@@ -11,11 +20,6 @@ const KEY = 'star-chart/planning';
 
 const seed = (page: Page, plans = [PLAN], equipment = [SETUP]) =>
   storeBeforeLaunch(page.context(), 'planning', { equipment, plans });
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last();
-
-const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 async function addSetup(page: Page, focalMm: string): Promise<void> {
   await openApp(page, '/equipment');

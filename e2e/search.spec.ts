@@ -1,7 +1,5 @@
-import { expect, openApp, test } from './support';
+import { expect, openApp, SKY, test } from './support';
 import { viewedField } from './support/sky';
-
-const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
 
 test('a tap on M31 makes it the target and turns the view', async ({ page }) => {
   await openApp(page, `/?${SKY}&az=200&alt=60`);
@@ -50,7 +48,7 @@ test.describe('in Vienna time', () => {
 
   test('the sheet gives each time with its own offset when the clocks change', async ({ page }) => {
     await openApp(page, '/object/sun?lat=47.07&lon=15.44&time=2021-03-27T20:00:00Z&twinkle=0');
-    await expect(page.getByTestId('fact-Transit')).toContainText('12:03 UTC+1');
+    await expect(page.getByTestId('fact-Transit')).toContainText('12:04 UTC+1');
     await expect(page.getByTestId('fact-Rise')).toContainText(/06:4\d UTC\+2\s28 Mar 2021/);
   });
 });

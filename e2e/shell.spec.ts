@@ -1,6 +1,4 @@
-import { expect, expectOnlyRed, openApp, setFontScale, test } from './support';
-
-const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
+import { expect, expectOnlyRed, openApp, setFontScale, SKY, test } from './support';
 
 test('the chips show the place, lead back to live time and clear the target', async ({ page }) => {
   await openApp(page, `/?${SKY}&target=M31`);

@@ -1,4 +1,10 @@
-import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
+import {
+  type BrowserContext,
+  expect,
+  type Locator,
+  type Page,
+  test as base,
+} from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { serveSite } from '../../scripts/browser';
@@ -6,6 +12,9 @@ import { serveSite } from '../../scripts/browser';
 export { expect };
 
 const NIGHT_RED_LIMIT = 200;
+
+/** A link's query for a summer night in Bavaria, held still. */
+export const SKY = 'lat=48&lon=11&time=2027-08-02T22:05:00Z&twinkle=0';
 
 interface TestFixtures {
   /** What has gone wrong so far. A test that causes a fault on purpose takes it out. */
@@ -50,6 +59,13 @@ export async function openApp(page: Page, link = '/'): Promise<void> {
   await page.goto(link);
   await page.getByTestId('app').waitFor();
 }
+
+/** The topmost button of that name: a page lies over the sky's controls. */
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true }).last();
+
+export const press = (page: Page, name: string | RegExp): Promise<void> =>
+  button(page, name).click();
 
 /** Puts a document such as `settings` in storage, unless the app has one there already. */
 export async function storeBeforeLaunch(
