@@ -3,7 +3,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './time';
 export type TimeZoneChoice = 'local' | 'utc';
 
 /** Years are astronomical (0 is 1 BC) and months start at 1. */
-export interface CivilFields {
+interface CivilFields {
   year: number;
   month: number;
   day: number;
@@ -12,7 +12,7 @@ export interface CivilFields {
   second: number;
 }
 
-export interface CivilTime extends CivilFields {
+interface CivilTime extends CivilFields {
   /** Ahead of UTC. */
   offsetMinutes: number;
   /** The date is of the Julian calendar, as all are before 15 October 1582. */

@@ -1,4 +1,4 @@
-import { formatFixed, twoDigits } from './format-number';
+import { formatFixed, rounded, twoDigits } from './format-number';
 import { wrapDeg } from './vector';
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
@@ -29,10 +29,9 @@ export const formatDegrees = (deg: number, digits: number): string =>
 
 /** In the unit that suits the size: "45.1″", "31.2′", "3.2°" */
 export function formatAngularSize(arcmin: number): string {
-  const rounded = (value: number): number => Number(value.toFixed(1));
-  if (rounded(arcmin * 60) < 60) return `${rounded(arcmin * 60)}″`;
-  if (rounded(arcmin) < 60) return `${rounded(arcmin)}′`;
-  return `${rounded(arcmin / 60)}°`;
+  if (rounded(arcmin * 60, 1) < 60) return `${rounded(arcmin * 60, 1)}″`;
+  if (rounded(arcmin, 1) < 60) return `${rounded(arcmin, 1)}′`;
+  return `${rounded(arcmin / 60, 1)}°`;
 }
 
 /** The nearest of the sixteen points, such as "SSW". */

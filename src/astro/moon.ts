@@ -7,7 +7,7 @@ import { Knots } from './knots';
 import type { Mat3, Vec3 } from './vector';
 import { addScaled, cross, eastNorthAt, length, normalize, RAD_PER_DEG, scale } from './vector';
 
-export interface EarthShadow {
+interface EarthShadow {
   /** Where the shadow's axis is seen at the Moon's distance; compare with `apparentEqj`. */
   centerEqj: Vec3;
   umbraRadiusDeg: number;

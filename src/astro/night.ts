@@ -36,9 +36,12 @@ export interface Night {
 const morningAfter = (midnightUtcMs: number, site: Site): number =>
   riseSetFrom('sun', site, midnightUtcMs, HALF_DAY_MS).riseUtcMs ?? midnightUtcMs + HALF_DAY_MS;
 
-/** Apparent altitudes, one for each frame. */
+/** With refraction. The frame must have a site. */
+export const altitudeDeg = (locus: Locus, frame: SkyFrame): number =>
+  altAzFromEnu(apparentEnuOf(locus, frame)).altDeg;
+
 export const altitudesDeg = (locus: Locus, frames: readonly SkyFrame[]): number[] =>
-  frames.map((frame) => altAzFromEnu(apparentEnuOf(locus, frame)).altDeg);
+  frames.map((frame) => altitudeDeg(locus, frame));
 
 function spansAbove(curveDeg: number[], limitDeg: number): LightSpan[] {
   const spans: LightSpan[] = [];

@@ -4,12 +4,12 @@ import { type SkyFrame, skyFrameAt } from './frames';
 import type { Locus } from './locus';
 import type { Site } from './site';
 import { MS_PER_DAY, MS_PER_HOUR } from './time';
+import { turnBetween } from './time-search';
 import { enuFromAltAz, RAD_PER_DEG } from './vector';
 
-/** The almanacs' refraction at the horizon. */
-const HORIZON_DIP_DEG = 34 / 60;
+/** The almanacs' value. */
+const HORIZON_REFRACTION_DEG = 34 / 60;
 const STEP_MS = MS_PER_HOUR;
-const PRECISION_MS = 200;
 
 /** The first of each event in a span of time. Null where there is none. */
 export interface RiseSet {
@@ -33,7 +33,7 @@ function sampleOf(locus: Locus, frame: SkyFrame): Sample {
   const { altDeg, azDeg } = placeOf(locus, frame).airless!;
   const enu = enuFromAltAz(altDeg, azDeg);
   const limbDeg = locus === 'sun' || locus === 'moon' ? bodyAt(locus, frame).radiusDeg : 0;
-  const height = enu[2] + Math.sin((HORIZON_DIP_DEG + limbDeg) * RAD_PER_DEG);
+  const height = enu[2] + Math.sin((HORIZON_REFRACTION_DEG + limbDeg) * RAD_PER_DEG);
   return { utcMs: frame.utcMs, height, east: enu[0] };
 }
 
@@ -71,14 +71,12 @@ export function riseSetFrom(
       (sample, i) => sample.utcMs > startMs && holds(sample) && !holds(samples[i - 1]!),
     );
     if (index < 0) return null;
-    let earlyMs = samples[index - 1]!.utcMs;
-    let lateMs = samples[index]!.utcMs;
-    while (lateMs - earlyMs > PRECISION_MS) {
-      const middleMs = (earlyMs + lateMs) / 2;
-      if (holds(at(middleMs))) lateMs = middleMs;
-      else earlyMs = middleMs;
-    }
-    return lateMs <= startMs + spanMs ? Math.round(lateMs) : null;
+    const [, utcMs] = turnBetween(
+      (ms) => holds(at(ms)),
+      samples[index - 1]!.utcMs,
+      samples[index]!.utcMs,
+    );
+    return utcMs <= startMs + spanMs ? Math.round(utcMs) : null;
   }
 
   return {

@@ -1,6 +1,7 @@
 import { model } from 'geomagnetism';
 
 import type { Site } from '@/astro/site';
+import { MS_PER_DAY } from '@/astro/time';
 import { clamp, DEG_PER_RAD } from '@/astro/vector';
 
 export interface GeomagneticField {
@@ -15,7 +16,7 @@ const MODEL_START_MS = Date.UTC(2024, 10, 14);
 const MODEL_END_MS = Date.UTC(2029, 10, 13);
 // The field drifts steadily for years, not for decades; this also bounds a wrongly set clock.
 const LAST_EXTRAPOLATED_MS = Date.UTC(2040, 0, 1);
-const DRIFT_BASELINE_MS = 365 * 86_400_000;
+const DRIFT_BASELINE_MS = 365 * MS_PER_DAY;
 const UT_PER_NT = 0.001;
 
 /** The World Magnetic Model's field. Past the model's end, its last year's drift carries on. */

@@ -1,7 +1,7 @@
 import { bodyAt } from '@/astro/bodies';
 import type { SkyFrame } from '@/astro/frames';
 import type { BodyId } from '@/astro/locus';
-import { altitudesDeg, nightAt } from '@/astro/night';
+import { altitudeDeg, nightAt } from '@/astro/night';
 
 import { CONSTELLATIONS } from './constellations';
 import { MESSIER_OBJECTS } from './messier';
@@ -16,14 +16,19 @@ const BRIGHT_PLANETS: readonly BodyId[] = ['mercury', 'venus', 'mars', 'jupiter'
 const DARK_SUN_ALT_DEG = -12;
 const THINNEST_VISIBLE_MOON = 0.02;
 
+interface Quota {
+  lowestDeg: number;
+  count: number;
+}
+
 export const magnitudeAt = (object: SkyObject, frame: SkyFrame): number | null =>
   typeof object.locus === 'string' ? bodyAt(object.locus, frame).vmag : object.vmag;
 
 /** Tuned: the faintest magnitude that shows, from Venus by day to 4 under a full Moon. */
 function faintestVisibleMag(frame: SkyFrame, limitMag: number): number {
   if (!frame.site) return limitMag;
-  const sunAltDeg = altitudesDeg('sun', [frame])[0]!;
-  const moonUp = altitudesDeg('moon', [frame])[0]! > 0;
+  const sunAltDeg = altitudeDeg('sun', frame);
+  const moonUp = altitudeDeg('moon', frame) > 0;
   const moonlitMag = moonUp ? 7 - 3 * bodyAt('moon', frame).illuminatedFraction : Infinity;
   return Math.min(limitMag, moonlitMag, Math.max(-3.5, -2 - 0.6 * sunAltDeg));
 }
@@ -36,25 +41,22 @@ export function bestToSee(frame: SkyFrame, limitMag: number): SkyObject[] {
   const easyMag = faintestVisibleMag(frame, limitMag) - EASY_MARGIN_MAG;
   // A well-known figure needs its stars of second magnitude.
   const vmagOf = (object: SkyObject): number => magnitudeAt(object, frame) ?? 2;
-  const pick = (objects: readonly SkyObject[], lowestDeg: number, count: number): SkyObject[] =>
+  const pick = (objects: readonly SkyObject[], { lowestDeg, count }: Quota): SkyObject[] =>
     objects
       .filter((object) => vmagOf(object) <= easyMag)
-      .filter(({ locus }) => !frame.site || altitudesDeg(locus, [frame])[0]! >= lowestDeg)
+      .filter(({ locus }) => !frame.site || altitudeDeg(locus, frame) >= lowestDeg)
       .sort((a, b) => vmagOf(a) - vmagOf(b))
       .slice(0, count);
 
   const moonShows = bodyAt('moon', frame).illuminatedFraction >= THINNEST_VISIBLE_MOON;
-  const bodies = moonShows ? ['moon', ...BRIGHT_PLANETS] : BRIGHT_PLANETS;
+  const bodyIds = moonShows ? ['moon', ...BRIGHT_PLANETS] : BRIGHT_PLANETS;
+  const bodies = bodyIds.map((id) => knownObject(id)!);
   const wellKnown = CONSTELLATIONS.filter(({ rank }) => rank === 1);
   return [
-    ...pick(
-      bodies.map((id) => knownObject(id)!),
-      5,
-      6,
-    ),
-    ...pick(namedStars().slice(0, 25), 15, 3),
-    ...pick(MESSIER_OBJECTS, 20, 5),
-    ...pick(wellKnown, 40, 3),
+    ...pick(bodies, { lowestDeg: 5, count: 6 }),
+    ...pick(namedStars().slice(0, 25), { lowestDeg: 15, count: 3 }),
+    ...pick(MESSIER_OBJECTS, { lowestDeg: 20, count: 5 }),
+    ...pick(wellKnown, { lowestDeg: 40, count: 3 }),
   ];
 }
 
@@ -62,6 +64,6 @@ export function bestToSee(frame: SkyFrame, limitMag: number): SkyObject[] {
 export function nightfallAfter({ utcMs, site }: SkyFrame): SkyFrame | null {
   if (!site) return null;
   const { frames } = nightAt(utcMs, site);
-  const dark = frames[altitudesDeg('sun', frames).findIndex((deg) => deg <= DARK_SUN_ALT_DEG)];
+  const dark = frames.find((frame) => altitudeDeg('sun', frame) <= DARK_SUN_ALT_DEG);
   return dark && dark.utcMs > utcMs ? dark : null;
 }

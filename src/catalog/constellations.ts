@@ -8,7 +8,7 @@ import { listedStar } from './named-stars';
 import type { SkyObject } from './sky-object';
 import type { BoundaryTable, ConstellationRow, PlaceRow } from './table-rows';
 
-export interface FigureStar {
+interface FigureStar {
   hip: number;
   locus: FixedLocus;
   vmag: number;

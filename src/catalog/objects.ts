@@ -6,7 +6,7 @@ import { listedStar } from './named-stars';
 import { RADIANTS } from './radiants';
 import type { SkyObject } from './sky-object';
 
-export type StarNumber = { hip: number } | { tyc: [number, number, number] };
+type StarNumber = { hip: number } | { tyc: [number, number, number] };
 
 const BODY_TYPE_LABELS = { sun: 'star', moon: 'natural satellite', planet: 'planet' };
 

@@ -20,7 +20,7 @@ const NICKNAMES: Readonly<Record<string, string[]>> = {
   Sgr: ['Teapot'],
   Sco: ['Scorpio'],
   Peg: ['Great Square'],
-  M44: ['Beehive Cluster', 'Praesepe'],
+  M44: ['Praesepe'],
   M45: ['Seven Sisters', 'Subaru'],
   venus: ['Morning Star', 'Evening Star'],
 };

@@ -1,4 +1,5 @@
 import { formatDec, formatRa } from '@/astro/format-angle';
+import { rounded } from '@/astro/format-number';
 import { layOutMosaic } from '@/astro/mosaic';
 import { arcsecPerPixel, fieldOfView } from '@/astro/optics';
 
@@ -7,8 +8,6 @@ import type { TextFile } from './sharing';
 
 const PLACE_DIGITS = 6;
 const ANGLE_DIGITS = 3;
-
-const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 
 /** Letters of any script, digits and hyphens: safe in a path, and in a CSV cell without quotes. */
 const safeWords = (name: string): string =>
@@ -24,7 +23,7 @@ const csvFile = (name: string, header: string, rows: (string | number)[][]): Tex
   text: [header, ...rows.map((cells) => cells.join(',')), ''].join('\r\n'),
 });
 
-/** The formats are described in docs/export.md. */
+/** The formats are described in docs/formats.md. */
 export function planFiles(
   equipment: Equipment,
   plan: UnsavedPlan,

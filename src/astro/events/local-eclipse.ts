@@ -3,10 +3,10 @@ import { skyFrameAt } from '../frames';
 import { isUp, riseSetFrom } from '../rise-set';
 import type { Site } from '../site';
 import { MS_PER_HOUR } from '../time';
+import { lowestBetween, zeroBetween } from '../time-search';
 import type { EclipseDepth, EclipseDiscs } from './eclipse-discs';
 import { depthOf, lunarDiscsAt, magnitudeOf, solarDiscsAt } from './eclipse-discs';
 import type { Eclipse } from './eclipses';
-import { lowestBetween, zeroBetween } from './time-search';
 
 export interface EclipseMoment {
   utcMs: number;

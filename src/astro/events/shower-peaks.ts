@@ -1,8 +1,8 @@
 import { Body, HelioVector, RotateVector, Rotation_EQJ_ECL } from 'astronomy-engine';
 
-import { apparentEnuOf } from '../apparent';
 import { bodyAt } from '../bodies';
 import { skyFrameAt } from '../frames';
+import { altitudeDeg } from '../night';
 import type { Site } from '../site';
 import { astroTimeAt, DAYS_PER_YEAR, MS_PER_DAY, MS_PER_HOUR } from '../time';
 import { altAzFromEnu, DEG_PER_RAD, wrapDeg } from '../vector';
@@ -63,7 +63,7 @@ export function bestWatch({ shower, utcMs: peakUtcMs }: ShowerPeak, site: Site):
     return {
       utcMs: frame.utcMs,
       sunAltDeg: altAzFromEnu(bodyAt('sun', frame).airlessEnu).altDeg,
-      radiantAltDeg: altAzFromEnu(apparentEnuOf(shower.radiant, frame)).altDeg,
+      radiantAltDeg: altitudeDeg(shower.radiant, frame),
     };
   });
   const light = (watch: ShowerWatch): number => Math.max(watch.sunAltDeg, FULL_DARK_SUN_ALT_DEG);
