@@ -1,25 +1,13 @@
 import type { Place } from '@/astro/apparent';
 import { placeOf } from '@/astro/apparent';
 import type { BodyId } from '@/astro/locus';
-import { BODY_IDS } from '@/astro/locus';
 
 import type { Checker, Measure, Row } from './checker';
-import {
-  arcsecFromAltAz,
-  arcsecFromRaDec,
-  geocentricFrame,
-  numberIn,
-  topocentricFrame,
-} from './row-values';
+import { arcsecFromAltAz, arcsecFromRaDec } from './measures';
+import { bodyIn, geocentricFrame, numberIn, topocentricFrame } from './row-values';
 
 const PLACE_COLUMNS = ['body', 'ra_j2000', 'dec_j2000', 'ra_date', 'dec_date'];
 const MOON_J2000_TOLERANCE_ARCSEC = 40;
-
-export function bodyIn(row: Row): BodyId {
-  const id = BODY_IDS.find((candidate) => candidate === row.body?.toLowerCase());
-  if (!id) throw new Error(`the app has no body "${row.body}"`);
-  return id;
-}
 
 function classOf(id: BodyId): [name: string, tolerance: number] {
   if (id === 'sun') return ['Sun', 5];

@@ -46,6 +46,12 @@ it.each([
   expect(report!.failures).toEqual([expect.stringMatching(cause)]);
 });
 
+it('gives the error of a rise in seconds', async () => {
+  const [header, row] = readFileSync(join(FIXTURES, 'riseset.csv'), 'utf8').split('\n');
+  const [report] = await checkFiles({ 'riseset.csv': `${header}\n${row}` });
+  expect(report!.worst.map(({ unit }) => unit)).toContain(' s');
+});
+
 it('refuses a folder with nothing to check', async () => {
   await expect(checkFiles({ 'other.csv': 'x\n1' })).rejects.toThrow('no CSV file');
 });

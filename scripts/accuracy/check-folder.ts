@@ -3,6 +3,9 @@ import { join } from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
+import { rounded } from '@/astro/format-number';
+
+import { causeOf } from '../command';
 import { bodiesChecker, farBodiesChecker } from './bodies';
 import type { Checker, Measure, Row } from './checker';
 import { declinationChecker } from './declination';
@@ -34,10 +37,7 @@ export interface FileReport {
 }
 
 export const formatAmount = (amount: number, unit = '″'): string =>
-  `${Number(amount.toFixed(unit ? 2 : 4))}${unit}`;
-
-export const causeOf = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
+  `${rounded(amount, unit ? 2 : 4)}${unit}`;
 
 async function checkRows(checker: Checker, rows: Row[], report: FileReport): Promise<void> {
   const worst = new Map<string, Measure>();

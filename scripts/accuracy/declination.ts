@@ -1,7 +1,8 @@
 import { DEG_PER_RAD, wrapDeg } from '@/astro/vector';
 import { geomagneticFieldAt } from '@/attitude/geomagnetic';
 
-import type { Checker } from './checker';
+import type { Checker, Measure } from './checker';
+import { angleMeasure } from './measures';
 import { numberIn } from './row-values';
 
 const TOLERANCE_ARCSEC = 0.01 * 3600;
@@ -23,11 +24,8 @@ export const declinationChecker: Checker = {
       },
       utcMsOf(numberIn(row, 'decimal_year')),
     );
-    const compare = (label: string, deg: number) => ({
-      label,
-      error: Math.abs(wrapDeg(deg - numberIn(row, label) + 180) - 180) * 3600,
-      tolerance: TOLERANCE_ARCSEC,
-    });
+    const compare = (column: string, deg: number): Measure =>
+      angleMeasure(column, wrapDeg(deg - numberIn(row, column) + 180) - 180, TOLERANCE_ARCSEC);
     return [
       compare('declination', field.declinationDeg),
       compare('inclination', Math.atan2(field.downUt, field.horizontalUt) * DEG_PER_RAD),

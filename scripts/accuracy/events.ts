@@ -3,32 +3,9 @@ import { type LocalEclipse, localEclipse } from '@/astro/events/local-eclipse';
 import { phasesBetween } from '@/astro/events/phases';
 import { astroTimeAt, J2000_MS, MS_PER_DAY } from '@/astro/time';
 
-import type { Checker, Measure, Row } from './checker';
-import { numberIn, siteIn, utcMsIn } from './row-values';
-
-const timeMeasure = (row: Row, column: string, utcMs: number, tolerance: number): Measure => ({
-  label: column,
-  error: Math.abs(utcMs - utcMsIn(row, column)) / 1000,
-  tolerance,
-  unit: ' s',
-});
-
-const valueMeasure = (
-  row: Row,
-  column: string,
-  value: number,
-  tolerance: number,
-  unit = '',
-): Measure => ({
-  label: column,
-  error: Math.abs(value - numberIn(row, column)),
-  tolerance,
-  unit,
-});
-
-function expectText(row: Row, column: string, text: string): void {
-  if (row[column] !== text) throw new Error(`${column} is "${text}", not "${row[column]}"`);
-}
+import type { Checker, Row } from './checker';
+import { expectText, timeMeasure, valueMeasure } from './measures';
+import { siteIn, utcMsIn } from './row-values';
 
 /** For an id such as solar-2027-08-02, whose date may be a day from UTC's. */
 function eclipseIn(row: Row, column: string): Eclipse {

@@ -3,6 +3,7 @@ import { fieldOfView } from '@/astro/optics';
 import { separationDeg, vectorFromRaDec, wrapDeg } from '@/astro/vector';
 
 import type { Checker, Row } from './checker';
+import { angleMeasure } from './measures';
 import { numberIn } from './row-values';
 
 const OPTICS = ['focal_mm', 'reducer', 'sensor_w_mm', 'sensor_h_mm'] as const;
@@ -20,15 +21,10 @@ export const mosaicChecker: Checker = {
     const field = fieldOfView(numbersIn(row, OPTICS));
     const panel = layOutMosaic(field, numbersIn(row, GRID)).panels[number - 1];
     if (!panel) throw new Error(`the plan has no panel ${number}`);
-    const measure = (label: string, errorDeg: number, tolerance: number) => ({
-      label,
-      error: Math.abs(errorDeg) * 3600,
-      tolerance,
-    });
     return [
-      measure('field', Math.hypot(field.widthDeg - fov_w, field.heightDeg - fov_h), 1),
-      measure('panel centre', separationDeg(panel.centerEqj, vectorFromRaDec(ra, dec)), 1),
-      measure('panel angle', wrapDeg(panel.rotationDeg - pa + 180) - 180, 36),
+      angleMeasure('field', Math.hypot(field.widthDeg - fov_w, field.heightDeg - fov_h), 1),
+      angleMeasure('panel centre', separationDeg(panel.centerEqj, vectorFromRaDec(ra, dec)), 1),
+      angleMeasure('panel angle', wrapDeg(panel.rotationDeg - pa + 180) - 180, 36),
     ];
   },
 };

@@ -1,10 +1,9 @@
 import { parseIsoUtc } from '@/astro/civil-time';
 import type { SkyFrame } from '@/astro/frames';
 import { skyFrameAt } from '@/astro/frames';
+import { BODY_IDS, type BodyId, type FixedLocus } from '@/astro/locus';
 import type { Site } from '@/astro/site';
 import { astroTimeAt, J2000_MS, MS_PER_DAY } from '@/astro/time';
-import type { AltAz, RaDec } from '@/astro/vector';
-import { enuFromAltAz, separationDeg, vectorFromRaDec } from '@/astro/vector';
 
 import type { Row } from './checker';
 
@@ -21,6 +20,19 @@ export function utcMsIn(row: Row, column: string): number {
   if (utcMs === null) throw new Error(`${column} "${row[column]}" is not an ISO 8601 time`);
   return utcMs;
 }
+
+export function bodyIn(row: Row): BodyId {
+  const id = BODY_IDS.find((candidate) => candidate === row.body?.toLowerCase());
+  if (!id) throw new Error(`the app has no body "${row.body}"`);
+  return id;
+}
+
+export const locusIn = (row: Row): FixedLocus => ({
+  raDeg: numberIn(row, 'ra_j2000'),
+  decDeg: numberIn(row, 'dec_j2000'),
+  pmRaMasPerYr: row.pm_ra_mas ? numberIn(row, 'pm_ra_mas') : 0,
+  pmDecMasPerYr: row.pm_dec_mas ? numberIn(row, 'pm_dec_mas') : 0,
+});
 
 export const siteIn = (row: Row): Site => ({
   latDeg: numberIn(row, 'lat'),
@@ -39,16 +51,3 @@ export function geocentricFrame(row: Row): SkyFrame {
   for (let round = 0; round < 3; round++) utcMs += (tt - astroTimeAt(utcMs).tt) * MS_PER_DAY;
   return skyFrameAt(utcMs, null);
 }
-
-/** From the columns `ra_<suffix>` and `dec_<suffix>`. */
-export const arcsecFromRaDec = (row: Row, suffix: string, place: RaDec): number =>
-  separationDeg(
-    vectorFromRaDec(numberIn(row, `ra_${suffix}`), numberIn(row, `dec_${suffix}`)),
-    vectorFromRaDec(place.raDeg, place.decDeg),
-  ) * 3600;
-
-export const arcsecFromAltAz = (row: Row, place: AltAz): number =>
-  separationDeg(
-    enuFromAltAz(numberIn(row, 'alt'), numberIn(row, 'az')),
-    enuFromAltAz(place.altDeg, place.azDeg),
-  ) * 3600;

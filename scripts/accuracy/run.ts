@@ -1,7 +1,8 @@
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
+import { callerPath, runCommand } from '../command';
 import type { FileReport } from './check-folder';
-import { causeOf, checkFolder, formatAmount } from './check-folder';
+import { checkFolder, formatAmount } from './check-folder';
 
 const FIXTURES = join(__dirname, '../../test/fixtures/reference');
 
@@ -18,14 +19,8 @@ function print({ name, checked, rowCount, worst, failures }: FileReport): void {
   for (const failure of failures) console.log(`  FAILED ${failure}`);
 }
 
-// npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-checkFolder(resolve(process.env.INIT_CWD ?? '.', process.argv[2] ?? FIXTURES)).then(
-  (reports) => {
-    reports.forEach(print);
-    if (reports.some(({ failures }) => failures.length > 0)) process.exitCode = 1;
-  },
-  (error: unknown) => {
-    console.error(causeOf(error));
-    process.exitCode = 1;
-  },
-);
+runCommand(async ([folder = FIXTURES]) => {
+  const reports = await checkFolder(callerPath(folder));
+  reports.forEach(print);
+  if (reports.some(({ failures }) => failures.length > 0)) process.exitCode = 1;
+});

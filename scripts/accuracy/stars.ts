@@ -10,13 +10,8 @@ import { StarCatalog } from '@/catalog/star-catalog';
 
 import { diskReader } from '../disk-reader';
 import type { Checker, Measure, Row } from './checker';
-import {
-  arcsecFromAltAz,
-  arcsecFromRaDec,
-  geocentricFrame,
-  numberIn,
-  topocentricFrame,
-} from './row-values';
+import { arcsecFromAltAz, arcsecFromRaDec } from './measures';
+import { geocentricFrame, locusIn, numberIn, topocentricFrame } from './row-values';
 
 const STAR_COLUMNS = [
   'tyc',
@@ -28,13 +23,6 @@ const STAR_COLUMNS = [
   'dec_moved',
 ];
 const TOLERANCE_ARCSEC = 2;
-
-export const locusIn = (row: Row): FixedLocus => ({
-  raDeg: numberIn(row, 'ra_j2000'),
-  decDeg: numberIn(row, 'dec_j2000'),
-  pmRaMasPerYr: row.pm_ra_mas ? numberIn(row, 'pm_ra_mas') : 0,
-  pmDecMasPerYr: row.pm_dec_mas ? numberIn(row, 'pm_dec_mas') : 0,
-});
 
 const catalog = new StarCatalog(diskReader, (path) => console.error(`Cannot read assets/${path}.`));
 

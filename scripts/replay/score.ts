@@ -18,7 +18,7 @@ interface Sample {
   banner: boolean;
 }
 
-/** The product renormalises a quaternion that was rounded for the file. */
+/** Multiplying by no turn renormalises a quaternion that was rounded for the file. */
 const cameraOf = (q: readonly number[], at = 0): Vec3 =>
   rotate(matrixOf(multiply([q[at]!, q[at + 1]!, q[at + 2]!, q[at + 3]!], NO_TURN)), [0, 0, -1]);
 
