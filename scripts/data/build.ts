@@ -1,18 +1,19 @@
+import { runCommand } from '../command';
 import { buildAssetModules } from './asset-modules';
 import { buildEclipses } from './eclipses';
-import { buildPictures } from './pictures/build';
 import { buildStars } from './stars';
-import { buildTables } from './tables';
+import { buildTables } from './tables/build';
 
 const STEPS: Record<string, () => void | Promise<void>> = {
   stars: buildStars,
   tables: buildTables,
   eclipses: buildEclipses,
-  pictures: buildPictures,
+  // Loaded only now, since it imports the Messier table that an earlier step writes.
+  pictures: async () => (await import('./pictures/build')).buildPictures(),
 };
 
-/** `npm run data` runs every step, and `npm run data -- stars tables` those named. */
-async function main(asked: string[]): Promise<void> {
+// `npm run data` runs every step, and `npm run data -- stars tables` those named.
+runCommand(async (asked) => {
   const names = Object.keys(STEPS);
   const unknown = asked.find((name) => !names.includes(name));
   if (unknown !== undefined) {
@@ -23,9 +24,4 @@ async function main(asked: string[]): Promise<void> {
     await STEPS[name]!();
   }
   buildAssetModules();
-}
-
-main(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
 });

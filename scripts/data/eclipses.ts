@@ -1,6 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import {
   KM_PER_AU,
   NextGlobalSolarEclipse,
@@ -13,12 +10,14 @@ import { angularRadiusDeg, geocentricEqjAu, RADIUS_KM } from '@/astro/bodies';
 import type { EclipseDiscs } from '@/astro/events/eclipse-discs';
 import { depthOf, lunarDiscsAt, magnitudeOf } from '@/astro/events/eclipse-discs';
 import { ECLIPSE_YEARS } from '@/astro/events/eclipse-years';
+import { rounded } from '@/astro/format-number';
 import { EARTH_RADIUS_KM } from '@/astro/frames';
 import { astroTimeAt } from '@/astro/time';
 import type { Vec3 } from '@/astro/vector';
 import { addScaled, dot, length, normalize, scale, separationDeg } from '@/astro/vector';
 
-const TABLE = join(__dirname, '../../assets/tables/eclipses.json');
+import { writeTable } from './write-table';
+
 const EARTH_RADIUS_AU = EARTH_RADIUS_KM / KM_PER_AU;
 const POLAR_SHARE = 1 - 1 / 298.257;
 /** To the valleys of the limb, through which the last sunlight passes. */
@@ -54,7 +53,7 @@ function rowOf(family: 'solar' | 'lunar', peak: Date, discs: EclipseDiscs, magni
     id: `${family}-${peak.toISOString().slice(0, 10)}`,
     kind: `${family}_${depthOf(discs)}`,
     max_utc: new Date(Math.round(peak.getTime() / 1000) * 1000).toISOString(),
-    magnitude: Number(magnitude.toFixed(3)),
+    magnitude: rounded(magnitude, 3),
   };
 }
 
@@ -80,5 +79,5 @@ export function buildEclipses(): void {
     rows.push(rowOf('lunar', peak.date, discs, magnitudeOf(discs)));
   }
   rows.sort((a, b) => (a.max_utc < b.max_utc ? -1 : 1));
-  writeFileSync(TABLE, `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`);
+  writeTable('eclipses', `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`);
 }

@@ -19,8 +19,8 @@ import { firstStepRad, packRecord, stepRad } from '@/catalog/star-record';
 import { TYC_REGION_COUNT, tycCode, tycRegion } from '@/catalog/tyc';
 
 import { ASSETS_DIR } from '../disk-reader';
-import type { Star } from './tycho';
 import { loadCatalog } from './tycho';
+import type { Star } from './tycho-rows';
 
 function fileStar(star: Star): { tile: TileId; words: number[] } {
   const swift =

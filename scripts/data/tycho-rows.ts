@@ -1,18 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { parse } from 'csv-parse/sync';
-
-import {
-  addScaled,
-  eastNorthAt,
-  RAD_PER_MAS,
-  raDecFromVector,
-  vectorFromRaDec,
-} from '@/astro/vector';
+import { movedEqj } from '@/astro/apparent';
+import { raDecFromVector } from '@/astro/vector';
 import type { TycCode } from '@/catalog/tyc';
 import { tycCode } from '@/catalog/tyc';
 
+import { readInputCsv } from './read-input';
 import { tychoDir } from './sources';
 
 /** ICRS at epoch J2000. */
@@ -64,18 +58,16 @@ function starFromLine(line: string, inSupplement: boolean): Star {
   };
 }
 
+/** Each axis has its own epoch, so the whole displacement is applied as one year's motion. */
 function moveToJ2000(star: Star, raEpoch: number, decEpoch: number): void {
-  const [east, north] = eastNorthAt(star.raDeg, star.decDeg);
-  const eastRad = star.pmRaMasPerYr * RAD_PER_MAS * (2000 - raEpoch);
-  const northRad = star.pmDecMasPerYr * RAD_PER_MAS * (2000 - decEpoch);
-  const start = vectorFromRaDec(star.raDeg, star.decDeg);
-  Object.assign(star, raDecFromVector(addScaled(addScaled(start, east, eastRad), north, northRad)));
+  const pmRaMasPerYr = star.pmRaMasPerYr * (2000 - raEpoch);
+  const pmDecMasPerYr = star.pmDecMasPerYr * (2000 - decEpoch);
+  Object.assign(star, raDecFromVector(movedEqj({ ...star, pmRaMasPerYr, pmDecMasPerYr }, 1)));
 }
 
 function hipparcosMotions(): Map<number | null, Pick<Star, 'pmRaMasPerYr' | 'pmDecMasPerYr'>> {
-  const rows = parse<{ hip: number; pm_ra_mas: number; pm_dec_mas: number }>(
-    readFileSync(join(__dirname, 'inputs/hipparcos-motions.csv')),
-    { columns: true, cast: true },
+  const rows = readInputCsv<{ hip: number; pm_ra_mas: number; pm_dec_mas: number }>(
+    'hipparcos-motions.csv',
   );
   return new Map(
     rows.map((row) => [row.hip, { pmRaMasPerYr: row.pm_ra_mas, pmDecMasPerYr: row.pm_dec_mas }]),

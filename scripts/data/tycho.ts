@@ -1,15 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import type { RaDec } from '@/astro/vector';
 import { separationDeg, vectorFromRaDec } from '@/astro/vector';
 import type { TycCode } from '@/catalog/tyc';
 
+import { type Feature, readFeatures } from './read-input';
 import type { Star } from './tycho-rows';
 import { readTychoRows } from './tycho-rows';
 
-export type { Star };
-
-export interface RepairedCatalog {
+interface RepairedCatalog {
   /** No two share a TYC id or a HIP number. */
   stars: Star[];
   /** The ids of components that were merged into a naked-eye star, with that star's number. */
@@ -17,11 +14,8 @@ export interface RepairedCatalog {
   counts: Record<string, number>;
 }
 
-interface NakedEyeStar {
-  id: number;
-  properties: { mag: number; bv: string };
-  geometry: { coordinates: [number, number] };
-}
+/** The id is the HIP number. */
+type NakedEyeStar = Feature<{ mag: number; bv: string }, [number, number], number>;
 
 const MERGE_RADIUS_ARCSEC = 10;
 const MATCH_RADIUS_ARCSEC = 20;
@@ -32,9 +26,6 @@ const arcsecBetween = (a: RaDec, b: RaDec): number =>
   3600 * separationDeg(vectorFromRaDec(a.raDeg, a.decDeg), vectorFromRaDec(b.raDeg, b.decDeg));
 
 const byBrightness = (a: Star, b: Star): number => a.vmag - b.vmag;
-
-const nakedEyeStars = (): NakedEyeStar[] =>
-  JSON.parse(readFileSync(require.resolve('d3-celestial/data/stars.6.json'), 'utf8')).features;
 
 /** Each list is brightest first. */
 function componentsByHip(rows: Star[]): Map<number, Star[]> {
@@ -64,7 +55,7 @@ function repair(rows: Star[]): RepairedCatalog {
   const hipOfMergedTyc = new Map<TycCode, number>();
   let repaired = 0;
 
-  for (const known of nakedEyeStars()) {
+  for (const known of readFeatures<NakedEyeStar>('stars.6.json')) {
     if (KEEP_TYCHO_PHOTOMETRY.includes(known.id)) continue;
     const [primary, ...companions] = groups.get(known.id) ?? componentsAt(known, rows);
     primary!.hip = known.id;
@@ -107,5 +98,3 @@ let catalog: RepairedCatalog | undefined;
 
 /** Tycho-2 with the repairs that docs/data.md lists. It is read once. */
 export const loadCatalog = (): RepairedCatalog => (catalog ??= repair(readTychoRows()));
-
-export const loadStars = (): Star[] => loadCatalog().stars;

@@ -1,10 +1,11 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
 
 import { stellariumDir } from '../sources';
-import { loadStars } from '../tycho';
+import { loadCatalog } from '../tycho';
+import { writeTable } from '../write-table';
 import { writeDeepSkyPictures } from './deep-sky';
 import { licenceTexts } from './licences';
 import { paintMilkyWay } from './milky-way';
@@ -22,9 +23,13 @@ export async function buildPictures(): Promise<void> {
 
   const panorama = await readRaster(sharp(join(sourceDir, 'textures/milkyway.png')));
   // A lower quality leaves blocks in the faint glow.
-  await writeWebp(paintMilkyWay(panorama, loadStars()), 'assets/pictures/milky_way.webp', 97);
+  await writeWebp(
+    paintMilkyWay(panorama, loadCatalog().stars),
+    'assets/pictures/milky_way.webp',
+    97,
+  );
 
   const rows = await writeDeepSkyPictures(join(sourceDir, 'nebulae/default'));
-  writeFileSync('assets/tables/pictures.json', JSON.stringify(rows));
-  writeFileSync('assets/tables/licences.json', JSON.stringify(licenceTexts()));
+  writeTable('pictures', JSON.stringify(rows));
+  writeTable('licences', JSON.stringify(licenceTexts()));
 }

@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 
+import { rounded } from '@/astro/format-number';
 import type { RaDec } from '@/astro/vector';
 import { MESSIER_OBJECTS } from '@/catalog/messier';
+import type { DeepSkyPicture } from '@/catalog/pictures';
 
 import { illustrate } from './illustrations';
 import { developPhotograph, listPhotographs, type Photograph } from './photographs';
@@ -11,12 +13,15 @@ const QUALITY = 84;
 
 type Subject = Pick<Photograph, 'messierNumbers' | 'corners'> & Partial<Pick<Photograph, 'source'>>;
 
-const rounded = ({ raDeg, decDeg }: RaDec): RaDec => ({
-  raDeg: Number(raDeg.toFixed(5)),
-  decDeg: Number(decDeg.toFixed(5)),
+const roundedPlace = ({ raDeg, decDeg }: RaDec): RaDec => ({
+  raDeg: rounded(raDeg, 5),
+  decDeg: rounded(decDeg, 5),
 });
 
-async function save(raster: Raster, { messierNumbers, corners, source }: Subject): Promise<object> {
+async function save(
+  raster: Raster,
+  { messierNumbers, corners, source }: Subject,
+): Promise<DeepSkyPicture> {
   const path = `pictures/m${messierNumbers[0]}.webp`;
   await writeWebp(raster, join('assets', path), QUALITY);
   return {
@@ -25,15 +30,15 @@ async function save(raster: Raster, { messierNumbers, corners, source }: Subject
     kind: source ? 'photograph' : 'illustration',
     widthPx: raster.width,
     heightPx: raster.height,
-    corners: corners.map(rounded),
+    corners: corners.map(roundedPlace) as DeepSkyPicture['corners'],
     source,
   };
 }
 
 /** Writes the picture of each Messier object that has one, and returns the rows of their table. */
-export async function writeDeepSkyPictures(photographsDir: string): Promise<object[]> {
+export async function writeDeepSkyPictures(photographsDir: string): Promise<DeepSkyPicture[]> {
   const photographs = listPhotographs();
-  const rows: object[] = [];
+  const rows: DeepSkyPicture[] = [];
   for (const object of MESSIER_OBJECTS) {
     const photograph = photographs.find((each) => each.messierNumbers[0] === object.number);
     if (photograph) {

@@ -1,12 +1,6 @@
-import {
-  addScaled,
-  eastNorthAt,
-  RAD_PER_DEG,
-  type RaDec,
-  raDecFromVector,
-  vectorFromRaDec,
-} from '@/astro/vector';
-import type { MESSIER_OBJECTS } from '@/catalog/messier';
+import { layOutMosaic } from '@/astro/mosaic';
+import { type RaDec, raDecFromVector } from '@/astro/vector';
+import type { MessierObject } from '@/catalog/messier';
 
 import { drawCrab, drawDumbbell, drawLittleDumbbell, drawOwl, drawRing } from './nebula-likenesses';
 import { Plate } from './plate';
@@ -54,25 +48,22 @@ const LIKENESSES: Partial<Record<number, Likeness>> = {
   106: spiral({ pitchDeg: 20, phaseDeg: 20, bulge: 0.2, ragged: 0.25, youth: 0.55 }),
 };
 
-function cornersAround({ raDeg, decDeg }: RaDec, halfWidthDeg: number): RaDec[] {
-  const [east, north] = eastNorthAt(raDeg, decDeg);
-  const half = Math.tan(halfWidthDeg * RAD_PER_DEG);
-  const corner = (eastward: number, northward: number): RaDec =>
-    raDecFromVector(
-      addScaled(addScaled(vectorFromRaDec(raDeg, decDeg), east, eastward), north, northward),
-    );
-  return [corner(half, half), corner(-half, half), corner(-half, -half), corner(half, -half)];
+/** Of a square frame with north up. */
+function cornersAround({ raDeg, decDeg }: RaDec, sideDeg: number): RaDec[] {
+  const { panels } = layOutMosaic(
+    { widthDeg: sideDeg, heightDeg: sideDeg },
+    { center_ra: raDeg, center_dec: decDeg, rows: 1, cols: 1, overlap_pct: 0, rotation_deg: 0 },
+  );
+  return panels[0]!.cornersEqj.map(raDecFromVector);
 }
 
 /** A drawing at the catalog's place, size and angle, or null for an object that needs none. */
-export function illustrate(
-  object: (typeof MESSIER_OBJECTS)[number],
-): { raster: Raster; corners: RaDec[] } | null {
+export function illustrate(object: MessierObject): { raster: Raster; corners: RaDec[] } | null {
   const likeness = LIKENESSES[object.number];
   if (!likeness) return null;
   const angleDeg = object.positionAngleDeg ?? likeness.positionAngleDeg ?? 0;
   const plate = new Plate(object.majorArcmin > 10 ? 768 : 384, HALF_WIDTH, angleDeg);
   likeness.draw(plate, { seed: object.number, roundness: object.minorArcmin / object.majorArcmin });
-  const halfWidthDeg = (HALF_WIDTH * object.majorArcmin) / 120;
-  return { raster: plate.develop(), corners: cornersAround(object.locus, halfWidthDeg) };
+  const sideDeg = (HALF_WIDTH * object.majorArcmin) / 60;
+  return { raster: plate.develop(), corners: cornersAround(object.locus, sideDeg) };
 }

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
-import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 
 import { type RaDec, wrapDeg } from '@/astro/vector';
 
+import { readInputCsv } from '../read-input';
 import { ease, luminance, mix, type Raster, readRaster } from './raster';
 
 const MAX_SIZE_PX = 1024;
@@ -42,7 +41,7 @@ const VIGNETTES: Partial<Record<string, Vignette>> = {
   [WIDE_FIELD.file]: { ...SQUARE, power: 12, clear: 0.88 },
 };
 
-type Row = Record<'m' | 'file' | 'credit' | 'licence' | 'url' | 'corners', string>;
+type Row = { m: number } & Record<'file' | 'credit' | 'licence' | 'url' | 'corners', string>;
 
 export interface Photograph {
   file: string;
@@ -53,11 +52,10 @@ export interface Photograph {
 }
 
 export function listPhotographs(): Photograph[] {
-  const table = readFileSync(join(__dirname, '../inputs/messier-photos.csv'));
-  const rows = parse<Row>(table, { columns: true });
+  const rows = readInputCsv<Row>('messier-photos.csv');
   return [...new Map(rows.map((row) => [row.file, row])).values()].map((row) => ({
     file: row.file,
-    messierNumbers: rows.filter(({ file }) => file === row.file).map(({ m }) => Number(m)),
+    messierNumbers: rows.filter(({ file }) => file === row.file).map(({ m }) => m),
     // The table starts at the bottom left and runs the other way round.
     corners: (JSON.parse(row.corners) as [number, number][])
       .map(([raDeg, decDeg]) => ({ raDeg: wrapDeg(raDeg), decDeg }))

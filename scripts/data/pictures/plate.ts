@@ -3,7 +3,7 @@ import { RAD_PER_DEG } from '@/astro/vector';
 import { bell, ease, type Raster, type Rgb } from './raster';
 
 /** Adds light of one colour to the pixel being painted. */
-export type Emit = (colour: Rgb, amount: number) => void;
+type Emit = (colour: Rgb, amount: number) => void;
 
 /**
  * A square exposure with north up and east to the left. Places on it are in the object's own

@@ -1,5 +1,6 @@
 import { Rotation_EQJ_EQD } from 'astronomy-engine';
 
+import { rounded } from '@/astro/format-number';
 import {
   type Mat3,
   raDecFromVector,
@@ -10,7 +11,7 @@ import {
 } from '@/astro/vector';
 import type { BoundaryTable, ConstellationRow, PlaceRow } from '@/catalog/table-rows';
 
-import { type Features, placeRow, readCelestial, readFigures } from './inputs';
+import { type Feature, readFeatures, readFigures } from '../read-input';
 
 const IAU_NAMES: Record<string, string> = { CrA: 'Corona Australis', Ser: 'Serpens' };
 const B1875_DAYS_SINCE_J2000 = -45655.741413;
@@ -18,11 +19,15 @@ const MAX_STEP_DEG = 1.5;
 /** Three points that d3-celestial puts up to 0.4° off the edge between Cepheus and Ursa Minor. */
 const FALSE_CORNER_RAS_DEG = [0.9483, 24.7077, 57.6647];
 
+/** d3-celestial's right ascension runs from −180° to 180°. */
+const placeRow = (raDeg: number, decDeg: number): PlaceRow => [
+  rounded(wrapDeg(raDeg), 4),
+  rounded(decDeg, 4),
+];
+
 export function constellationRows(): ConstellationRow[] {
   const labels =
-    readCelestial<Features<{ name: string; rank: string }, PlaceRow>>(
-      'constellations.json',
-    ).features;
+    readFeatures<Feature<{ name: string; rank: string }, PlaceRow>>('constellations.json');
   return Object.entries(readFigures()).map(([abbr, lines]) => {
     const [first, ...others] = labels.filter(({ id }) => id === abbr);
     if (!first) throw new Error(`d3-celestial has no label for ${abbr}.`);
@@ -64,8 +69,8 @@ function subdivided(corners: PlaceRow[]): PlaceRow[] {
 
 export function boundaryTable(): BoundaryTable {
   const table: BoundaryTable = {};
-  const polygons = readCelestial<Features<unknown, PlaceRow[][]>>('constellations.bounds.json');
-  for (const { id, geometry } of polygons.features) {
+  const polygons = readFeatures<Feature<unknown, PlaceRow[][]>>('constellations.bounds.json');
+  for (const { id, geometry } of polygons) {
     (table[id] ??= []).push(...geometry.coordinates.map(subdivided));
   }
   return table;

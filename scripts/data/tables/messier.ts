@@ -1,6 +1,6 @@
 import type { MessierRow, MessierType } from '@/catalog/table-rows';
 
-import { readInput } from './inputs';
+import { readInput } from '../read-input';
 
 interface MessierInput {
   m: number;
@@ -48,7 +48,7 @@ const COMMON_NAMES: Record<number, string> = {
 };
 
 export const messierRows = (): MessierRow[] =>
-  readInput<MessierInput[]>('messier.json').map((object) => {
+  (JSON.parse(readInput('messier.json')) as MessierInput[]).map((object) => {
     const label = OWN_LABELS[object.m] ?? SUBTYPE_LABELS[object.subtype];
     if (!label) throw new Error(`M${object.m} has the unknown subtype "${object.subtype}".`);
     return [

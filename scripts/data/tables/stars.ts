@@ -1,7 +1,8 @@
+import { rounded } from '@/astro/format-number';
 import type { StarRow } from '@/catalog/table-rows';
 
-import type { Star } from '../tycho';
-import { readCelestial, readFigures, rounded } from './inputs';
+import { readCelestial, readFigures } from '../read-input';
+import type { Star } from '../tycho-rows';
 
 interface StarNames {
   name?: string;
