@@ -1,4 +1,4 @@
-import { DEG_PER_RAD, wrapDeg } from '@/astro/vector';
+import { DEG_PER_RAD, shortestTurnDeg } from '@/astro/vector';
 import { geomagneticFieldAt } from '@/attitude/geomagnetic';
 
 import type { Checker, Measure } from './checker';
@@ -25,7 +25,7 @@ export const declinationChecker: Checker = {
       utcMsOf(numberIn(row, 'decimal_year')),
     );
     const compare = (column: string, deg: number): Measure =>
-      angleMeasure(column, wrapDeg(deg - numberIn(row, column) + 180) - 180, TOLERANCE_ARCSEC);
+      angleMeasure(column, shortestTurnDeg(deg - numberIn(row, column)), TOLERANCE_ARCSEC);
     return [
       compare('declination', field.declinationDeg),
       compare('inclination', Math.atan2(field.downUt, field.horizontalUt) * DEG_PER_RAD),

@@ -1,6 +1,6 @@
 import { layOutMosaic } from '@/astro/mosaic';
 import { fieldOfView } from '@/astro/optics';
-import { separationDeg, vectorFromRaDec, wrapDeg } from '@/astro/vector';
+import { separationDeg, shortestTurnDeg, vectorFromRaDec } from '@/astro/vector';
 
 import type { Checker, Row } from './checker';
 import { angleMeasure } from './measures';
@@ -24,7 +24,7 @@ export const mosaicChecker: Checker = {
     return [
       angleMeasure('field', Math.hypot(field.widthDeg - fov_w, field.heightDeg - fov_h), 1),
       angleMeasure('panel centre', separationDeg(panel.centerEqj, vectorFromRaDec(ra, dec)), 1),
-      angleMeasure('panel angle', wrapDeg(panel.rotationDeg - pa + 180) - 180, 36),
+      angleMeasure('panel angle', shortestTurnDeg(panel.rotationDeg - pa), 36),
     ];
   },
 };

@@ -61,11 +61,14 @@ export const apparentEnuOf = (locus: Locus, frame: SkyFrame): Vec3 =>
     ? bodyAt(locus, frame).apparentEnu
     : apparentEnuFromEqj(frame, movedEqj(locus, frame.yearsSinceJ2000));
 
+/** The place among the catalog's stars: with proper motion or light time, without aberration. */
+export const astrometricEqjOf = (locus: Locus, frame: SkyFrame): Vec3 =>
+  typeof locus === 'string'
+    ? aberrated(frame, bodyAt(locus, frame).apparentEqj, -1)
+    : movedEqj(locus, frame.yearsSinceJ2000);
+
 export function placeOf(locus: Locus, frame: SkyFrame): Place {
-  const astrometricEqj =
-    typeof locus === 'string'
-      ? aberrated(frame, bodyAt(locus, frame).apparentEqj, -1)
-      : movedEqj(locus, frame.yearsSinceJ2000);
+  const astrometricEqj = astrometricEqjOf(locus, frame);
   const apparentEqj = aberrated(frame, astrometricEqj, 1);
   const airlessEnu = rotate(frame.enuFromEqj, apparentEqj);
   return {

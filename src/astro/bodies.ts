@@ -70,9 +70,6 @@ const KNOTS: Record<BodyId, Knots> = {
   neptune: knotsOf(Body.Neptune, 6, 0.825),
 };
 
-/** False after a jump in time, when `bodyAt` has to run the planetary theory several times. */
-export const isBodyCached = (id: BodyId, utcMs: number): boolean => KNOTS[id].isWarm(utcMs);
-
 /** The apparent place from the Earth's centre. */
 export function geocentricEqjAu(id: BodyId, utcMs: number): Vec3 {
   const values = KNOTS[id].at(utcMs);

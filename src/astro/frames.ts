@@ -11,7 +11,15 @@ import { Knots } from './knots';
 import type { Site } from './site';
 import { DAYS_PER_YEAR, J2000_MS, MS_PER_DAY, MS_PER_SIDEREAL_DAY } from './time';
 import type { Mat3, Vec3 } from './vector';
-import { addScaled, compose, IDENTITY, RAD_PER_DEG, rotateBack, wrapDeg } from './vector';
+import {
+  addScaled,
+  compose,
+  IDENTITY,
+  RAD_PER_DEG,
+  rotateBack,
+  shortestTurnDeg,
+  wrapDeg,
+} from './vector';
 
 /** All that depends on the moment and the observer but not on the object. */
 export interface SkyFrame {
@@ -50,7 +58,7 @@ const earthKnots = new Knots(2, 0, (time) => {
     vx / C_AUDAY,
     vy / C_AUDAY,
     vz / C_AUDAY,
-    wrapDeg(SiderealTime(time) * 15 - steadySiderealDeg(time.ut) + 180) - 180,
+    shortestTurnDeg(SiderealTime(time) * 15 - steadySiderealDeg(time.ut)),
   ];
 });
 

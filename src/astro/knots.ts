@@ -48,14 +48,6 @@ export class Knots {
     return values;
   }
 
-  /** Whether `at` would take at most one new sample, as it does while time runs. */
-  isWarm(utcMs: number): boolean {
-    const index = Math.floor(utcMs / this.stepMs - this.phase);
-    let missing = 0;
-    for (let i = index - 1; i <= index + 2; i++) if (!this.knots.has(i)) missing++;
-    return missing <= 1;
-  }
-
   private knot(index: number): number[] {
     let knot = this.knots.get(index);
     if (!knot) {

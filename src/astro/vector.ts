@@ -25,6 +25,9 @@ export const clamp = (value: number, low: number, high: number): number =>
 /** Into [0, 360). */
 export const wrapDeg = (deg: number): number => ((deg % 360) + 360) % 360;
 
+/** The same turn, in [−180, 180). */
+export const shortestTurnDeg = (deg: number): number => wrapDeg(deg + 180) - 180;
+
 export const dot = (a: Vec3, b: Vec3): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
 export const cross = (a: Vec3, b: Vec3): Vec3 => [
@@ -59,10 +62,13 @@ export function rotate(m: Mat3, v: Vec3): Vec3 {
   const x = v[0];
   const y = v[1];
   const z = v[2];
+  const a = m[0];
+  const b = m[1];
+  const c = m[2];
   return [
-    m[0][0] * x + m[0][1] * y + m[0][2] * z,
-    m[1][0] * x + m[1][1] * y + m[1][2] * z,
-    m[2][0] * x + m[2][1] * y + m[2][2] * z,
+    a[0] * x + a[1] * y + a[2] * z,
+    b[0] * x + b[1] * y + b[2] * z,
+    c[0] * x + c[1] * y + c[2] * z,
   ];
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { Site } from '@/astro/site';
-import { type AltAz, clamp, length, type Mat3, RAD_PER_DEG, wrapDeg } from '@/astro/vector';
+import { type AltAz, clamp, length, type Mat3, RAD_PER_DEG, shortestTurnDeg } from '@/astro/vector';
 import { CompassWarning } from '@/attitude/compass-warning';
 import { geomagneticFieldAt } from '@/attitude/geomagnetic';
 import { viewFromEnuOf } from '@/attitude/pose';
@@ -75,7 +75,7 @@ function align(alignment: AltAz): void {
 export function nudgeAlignment(deltaAzDeg: number, deltaAltDeg: number): void {
   const { azDeg, altDeg } = useArStore.getState().alignment;
   align({
-    azDeg: wrapDeg(azDeg + deltaAzDeg + 180) - 180,
+    azDeg: shortestTurnDeg(azDeg + deltaAzDeg),
     altDeg: clamp(altDeg + deltaAltDeg, -MAX_ALIGNMENT_ALT_DEG, MAX_ALIGNMENT_ALT_DEG),
   });
 }

@@ -6,6 +6,7 @@ import {
   raDecFromVector,
   rotate,
   rotateBack,
+  shortestTurnDeg,
   vectorFromRaDec,
   wrapDeg,
 } from '@/astro/vector';
@@ -53,7 +54,7 @@ function subdivided(corners: PlaceRow[]): PlaceRow[] {
     .map((corner) => raDecFromVector(rotateBack(eqjFromB1875, vectorFromRaDec(...corner))));
   return cornersB1875.flatMap((from, index) => {
     const to = cornersB1875[index + 1] ?? from;
-    const deltaRaDeg = wrapDeg(to.raDeg - from.raDeg + 180) - 180;
+    const deltaRaDeg = shortestTurnDeg(to.raDeg - from.raDeg);
     const deltaDecDeg = to.decDeg - from.decDeg;
     const steps = Math.max(1, Math.ceil(Math.hypot(deltaRaDeg, deltaDecDeg) / MAX_STEP_DEG));
     return Array.from({ length: steps }, (_, step) => {

@@ -8,7 +8,7 @@ import {
 
 import { lunarTheoryTime } from '../bodies';
 import { astroTimeAt, MS_PER_DAY } from '../time';
-import { wrapDeg } from '../vector';
+import { shortestTurnDeg } from '../vector';
 
 const PHASE_NAMES = ['new', 'first_quarter', 'full', 'last_quarter'] as const;
 
@@ -35,7 +35,7 @@ function phaseOf(quarter: number): Phase {
   while (Math.abs(stepMs) > 10_000) {
     const time = astroTimeAt(utcMs);
     const moon = EclipticGeoMoon(lunarTheoryTime(time));
-    const shortDeg = wrapDeg(quarter * 90 - moon.lon + SunPosition(time).elon + 180) - 180;
+    const shortDeg = shortestTurnDeg(quarter * 90 - moon.lon + SunPosition(time).elon);
     stepMs *= shortDeg / (lastShortDeg === null ? 90 : lastShortDeg - shortDeg);
     utcMs += stepMs;
     lastShortDeg = shortDeg;

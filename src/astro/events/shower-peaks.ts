@@ -5,7 +5,7 @@ import { skyFrameAt } from '../frames';
 import { altitudeDeg } from '../night';
 import type { Site } from '../site';
 import { astroTimeAt, DAYS_PER_YEAR, MS_PER_DAY, MS_PER_HOUR } from '../time';
-import { altAzFromEnu, DEG_PER_RAD, wrapDeg } from '../vector';
+import { altAzFromEnu, DEG_PER_RAD, shortestTurnDeg, wrapDeg } from '../vector';
 import { type Shower, SHOWERS } from './showers';
 
 export interface ShowerPeak {
@@ -29,7 +29,7 @@ function sunLongitudeDeg(utcMs: number): number {
 }
 
 const daysToPeak = (shower: Shower, longitudeDeg: number): number =>
-  (wrapDeg(shower.peakLongitudeDeg - longitudeDeg + 180) - 180) / SUN_DEG_PER_DAY;
+  shortestTurnDeg(shower.peakLongitudeDeg - longitudeDeg) / SUN_DEG_PER_DAY;
 
 export function activeShowers(utcMs: number): Shower[] {
   const longitudeDeg = sunLongitudeDeg(utcMs);
