@@ -1,5 +1,5 @@
 import type { Mat3, Vec3 } from '@/astro/vector';
-import { clamp, dot, normalize, rotateBack } from '@/astro/vector';
+import { clamp, dot, rotateBack } from '@/astro/vector';
 
 /**
  * A cell of the quadtree on the six faces of a cube round the J2000 sphere. A face has 2^level
@@ -48,10 +48,15 @@ export const cellBounds = ({ level, column, row }: Cell): CellBounds => ({
   bMax: edgeAt(row + 1, level),
 });
 
-export const eqjFromFacePoint = (face: number, a: number, b: number): Vec3 =>
-  normalize(rotateBack(FACE_FROM_EQJ[face]!, [a, b, 1]));
+export const isWithin = (bounds: CellBounds, a: number, b: number): boolean =>
+  a >= bounds.aMin && a < bounds.aMax && b >= bounds.bMin && b < bounds.bMax;
 
-function faceOf(eqj: Vec3): number {
+export function eqjFromFacePoint(face: number, a: number, b: number): Vec3 {
+  const shrink = 1 / Math.sqrt(a * a + b * b + 1);
+  return rotateBack(FACE_FROM_EQJ[face]!, [a * shrink, b * shrink, shrink]);
+}
+
+export function faceOf(eqj: Vec3): number {
   const x = Math.abs(eqj[0]);
   const y = Math.abs(eqj[1]);
   const z = Math.abs(eqj[2]);
@@ -60,16 +65,17 @@ function faceOf(eqj: Vec3): number {
   return eqj[1] > 0 ? 1 : 3;
 }
 
-export function cellContaining(eqj: Vec3, level: number): Cell {
-  const face = faceOf(eqj);
+/** Where a direction, of any length, meets a face's plane: x is along a, and y along b. */
+export function facePointOf(face: number, eqj: Vec3): { x: number; y: number } {
   const axes = FACE_FROM_EQJ[face]!;
   const depth = dot(axes[2], eqj);
-  return {
-    face,
-    level,
-    column: indexAt(dot(axes[0], eqj) / depth, level),
-    row: indexAt(dot(axes[1], eqj) / depth, level),
-  };
+  return { x: dot(axes[0], eqj) / depth, y: dot(axes[1], eqj) / depth };
+}
+
+export function cellContaining(eqj: Vec3, level: number): Cell {
+  const face = faceOf(eqj);
+  const { x, y } = facePointOf(face, eqj);
+  return { face, level, column: indexAt(x, level), row: indexAt(y, level) };
 }
 
 /** The cell's place among the 6 × 4^level of its level. */

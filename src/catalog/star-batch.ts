@@ -1,4 +1,4 @@
-import { RAD_PER_MAS } from '@/astro/vector';
+import { compose, RAD_PER_MAS, rotate, transpose } from '@/astro/vector';
 
 import type { Cell } from './cube-grid';
 import { cellBounds, FACE_FROM_EQJ } from './cube-grid';
@@ -6,10 +6,12 @@ import { cellOfTile, layerOfTile } from './star-layout';
 import { blankRecord, firstStepRad, nextRecord, stepRad, wordsPerStar } from './star-record';
 import type { TileSearch } from './tile-search';
 
+/** The stars of one cell. The arrays may be longer than `count`. */
 export interface StarBatch {
   count: number;
-  /** x, y and z of each unit vector, with proper motion applied. */
-  eqj: Float64Array;
+  /** The places on the cell's face, with proper motion applied. */
+  a: Float64Array;
+  b: Float64Array;
   vmag: Float32Array;
   bv: Float32Array;
   /** For `StarCatalog.objectOf`. */
@@ -17,10 +19,106 @@ export interface StarBatch {
   fastestMasPerYr: number;
 }
 
-/** Work is counted in stars moved. Passing over a star costs about a twelfth of that. */
+export const BYTES_PER_STAR = 28;
+
+/** Work is counted in stars moved. Passing over a star costs about a tenth of that. */
 const WORK_PER_SLICE = 100;
-const WORK_PER_WORD_PASSED = 1 / 36;
+const WORK_PER_WORD_PASSED = 1 / 30;
 const WORK_PER_TILE = 3;
+
+const batchFor = (capacity: number): StarBatch => ({
+  count: 0,
+  a: new Float64Array(capacity),
+  b: new Float64Array(capacity),
+  vmag: new Float32Array(capacity),
+  bv: new Float32Array(capacity),
+  handles: new Uint32Array(capacity),
+  fastestMasPerYr: 0,
+});
+
+function withRoomFor(moreStars: number, batch: StarBatch): StarBatch {
+  if (batch.count + moreStars <= batch.a.length) return batch;
+  const larger = batchFor(Math.ceil(1.5 * batch.count) + moreStars);
+  for (const column of ['a', 'b', 'vmag', 'bv', 'handles'] as const) {
+    larger[column].set(batch[column]);
+  }
+  larger.count = batch.count;
+  larger.fastestMasPerYr = batch.fastestMasPerYr;
+  return larger;
+}
+
+/** How far the search of a tile has come, and the work of the slice so far. */
+interface Progress {
+  /** −1 when the tile is done. */
+  word: number;
+  work: number;
+}
+
+// Not part of the generator, whose variables an interpreter keeps on the heap.
+function moveStars(
+  cell: Cell,
+  yearsSinceJ2000: number,
+  search: TileSearch,
+  words: Int32Array,
+  progress: Progress,
+  batch: StarBatch,
+): void {
+  const { aMin, aMax, bMin, bMax } = cellBounds(cell);
+  const cellAxes = FACE_FROM_EQJ[cell.face]!;
+  const layer = layerOfTile(search.tile);
+  const tile = cellOfTile(search.tile);
+  const tileAxes = FACE_FROM_EQJ[tile.face]!;
+  const stride = wordsPerStar(layer);
+  const step = stepRad(layer.level);
+  const firstARad = firstStepRad(tile.column, layer.level);
+  const firstBRad = firstStepRad(tile.row, layer.level);
+  const radPerMasPerYr = yearsSinceJ2000 * RAD_PER_MAS;
+  // The celestial pole, on the axes of the tile's face.
+  const poleA = tileAxes[0][2];
+  const poleB = tileAxes[1][2];
+  const poleOut = tileAxes[2][2];
+  const cellFromTile = tile.face === cell.face ? null : compose(cellAxes, transpose(tileAxes));
+  const { sqrt, tan } = Math;
+  const star = blankRecord();
+  let { word, work } = progress;
+  let fastestSquared = batch.fastestMasPerYr ** 2;
+
+  while (work < WORK_PER_SLICE) {
+    const at = nextRecord(words, word, layer, search, star);
+    work += 1 + ((at < 0 ? words.length : at) - word) * WORK_PER_WORD_PASSED;
+    word = at < 0 ? -1 : at + stride;
+    if (at < 0) break;
+
+    // This is movedEqj on the face's axes, where it allocates nothing and needs no RA or Dec.
+    const a0 = tan(firstARad + star.u * step);
+    const b0 = tan(firstBRad + star.v * step);
+    const length = sqrt(a0 * a0 + b0 * b0 + 1);
+    const sinDec = (a0 * poleA + b0 * poleB + poleOut) / length;
+    const radPerRate = radPerMasPerYr / sqrt(1 - sinDec * sinDec);
+    const east = star.pmRaMasPerYr * radPerRate;
+    const north = star.pmDecMasPerYr * radPerRate;
+    const kept = 1 - north * sinDec;
+    let a = kept * a0 + north * length * poleA + east * (poleB - poleOut * b0);
+    let b = kept * b0 + north * length * poleB + east * (poleOut * a0 - poleA);
+    let out = kept + north * length * poleOut + east * (poleA * b0 - poleB * a0);
+    if (cellFromTile) [a, b, out] = rotate(cellFromTile, [a, b, out]);
+
+    // Behind the cell's face no value lies between the bounds, since they are then reversed.
+    if (a < aMin * out || a >= aMax * out || b < bMin * out || b >= bMax * out) continue;
+    const index = batch.count++;
+    batch.a[index] = a / out;
+    batch.b[index] = b / out;
+    batch.vmag[index] = star.vmag;
+    batch.bv[index] = star.bv;
+    batch.handles[index] = (search.tile << 16) | at;
+    const speedSquared =
+      star.pmRaMasPerYr * star.pmRaMasPerYr + star.pmDecMasPerYr * star.pmDecMasPerYr;
+    if (speedSquared > fastestSquared) fastestSquared = speedSquared;
+  }
+  batch.fastestMasPerYr = sqrt(fastestSquared);
+  progress.word = word;
+  progress.work = work + WORK_PER_TILE;
+}
 
 /** Moves the stars of the searched tiles, and collects those that end up in the cell. */
 export function* collectStars(
@@ -29,79 +127,17 @@ export function* collectStars(
   searches: readonly TileSearch[],
   tiles: readonly Int32Array[],
 ): Generator<undefined, StarBatch> {
-  const { aMin, aMax, bMin, bMax } = cellBounds(cell);
-  const cellA = FACE_FROM_EQJ[cell.face]![0];
-  const cellB = FACE_FROM_EQJ[cell.face]![1];
-  const cellNormal = FACE_FROM_EQJ[cell.face]![2];
-  const radPerMasPerYr = yearsSinceJ2000 * RAD_PER_MAS;
-  const star = blankRecord();
-  const eqj: number[] = [];
-  const vmag: number[] = [];
-  const bv: number[] = [];
-  const handles: number[] = [];
-  let fastestSquared = 0;
-  let work = 0;
-
+  const progress = { word: 0, work: 0 };
+  let batch = batchFor(WORK_PER_SLICE);
   for (let i = 0; i < searches.length; i++) {
-    const search = searches[i]!;
-    const words = tiles[i]!;
-    const layer = layerOfTile(search.tile);
-    const tileCell = cellOfTile(search.tile);
-    const stride = wordsPerStar(layer);
-    const step = stepRad(layer.level);
-    const firstARad = firstStepRad(tileCell.column, layer.level);
-    const firstBRad = firstStepRad(tileCell.row, layer.level);
-    const tileA = FACE_FROM_EQJ[tileCell.face]![0];
-    const tileB = FACE_FROM_EQJ[tileCell.face]![1];
-    const tileNormal = FACE_FROM_EQJ[tileCell.face]![2];
-    work += WORK_PER_TILE + words.length * WORK_PER_WORD_PASSED;
-
-    for (let at = -stride; ;) {
-      if (++work > WORK_PER_SLICE) {
-        work = 0;
+    for (progress.word = 0; progress.word >= 0;) {
+      if (progress.work >= WORK_PER_SLICE) {
+        progress.work = 0;
         yield;
       }
-      at = nextRecord(words, at + stride, layer, search, star);
-      if (at < 0) break;
-
-      // This is movedEqj, written out so that it allocates nothing and needs no RA or Dec.
-      const a = Math.tan(firstARad + star.u * step);
-      const b = Math.tan(firstBRad + star.v * step);
-      const depth = 1 / Math.sqrt(a * a + b * b + 1);
-      const x0 = (a * tileA[0] + b * tileB[0] + tileNormal[0]) * depth;
-      const y0 = (a * tileA[1] + b * tileB[1] + tileNormal[1]) * depth;
-      const z0 = (a * tileA[2] + b * tileB[2] + tileNormal[2]) * depth;
-      const cosDec = Math.sqrt(x0 * x0 + y0 * y0);
-      const east = (star.pmRaMasPerYr * radPerMasPerYr) / cosDec;
-      const north = (star.pmDecMasPerYr * radPerMasPerYr) / cosDec;
-      const x = x0 - east * y0 - north * z0 * x0;
-      const y = y0 + east * x0 - north * z0 * y0;
-      const z = z0 + north * cosDec * cosDec;
-
-      // Behind the cell's face no value lies between the bounds, since they are then reversed.
-      const alongNormal = x * cellNormal[0] + y * cellNormal[1] + z * cellNormal[2];
-      const alongA = x * cellA[0] + y * cellA[1] + z * cellA[2];
-      if (alongA < aMin * alongNormal || alongA >= aMax * alongNormal) continue;
-      const alongB = x * cellB[0] + y * cellB[1] + z * cellB[2];
-      if (alongB < bMin * alongNormal || alongB >= bMax * alongNormal) continue;
-
-      const toUnit = 1 / Math.sqrt(x * x + y * y + z * z);
-      eqj.push(x * toUnit, y * toUnit, z * toUnit);
-      vmag.push(star.vmag);
-      bv.push(star.bv);
-      handles.push((search.tile << 16) | at);
-      const speedSquared =
-        star.pmRaMasPerYr * star.pmRaMasPerYr + star.pmDecMasPerYr * star.pmDecMasPerYr;
-      if (speedSquared > fastestSquared) fastestSquared = speedSquared;
+      batch = withRoomFor(Math.ceil(WORK_PER_SLICE - progress.work), batch);
+      moveStars(cell, yearsSinceJ2000, searches[i]!, tiles[i]!, progress, batch);
     }
   }
-
-  return {
-    count: handles.length,
-    eqj: new Float64Array(eqj),
-    vmag: new Float32Array(vmag),
-    bv: new Float32Array(bv),
-    handles: new Uint32Array(handles),
-    fastestMasPerYr: Math.sqrt(fastestSquared),
-  };
+  return batch;
 }

@@ -8,7 +8,7 @@ import { separationDeg, vectorFromRaDec } from '@/astro/vector';
 import { diskReader } from '../../scripts/disk-reader';
 import type { AssetReader } from './asset-reader';
 import type { Cell } from './cube-grid';
-import { cellContaining, childCells } from './cube-grid';
+import { cellContaining, childCells, eqjFromFacePoint } from './cube-grid';
 import type { StarBatch } from './star-catalog';
 import { StarCatalog } from './star-catalog';
 import { STAR_FILES } from './star-layout';
@@ -46,11 +46,10 @@ async function countOver(cells: Cell[], limitMag: number, years: number): Promis
   return count;
 }
 
-const eqjAt = ({ eqj }: StarBatch, i: number): Vec3 => [
-  eqj[3 * i]!,
-  eqj[3 * i + 1]!,
-  eqj[3 * i + 2]!,
-];
+const eqjAt = ({ face }: Cell, { a, b }: StarBatch, i: number): Vec3 =>
+  eqjFromFacePoint(face, a[i]!, b[i]!);
+
+const magnitudesOf = ({ vmag, count }: StarBatch): Float32Array => vmag.subarray(0, count);
 
 function watchedReader(): { reader: AssetReader; bytesByPath: Map<string, number> } {
   const bytesByPath = new Map<string, number>();
@@ -104,26 +103,32 @@ describe('stars in a cell', () => {
       pmDecMasPerYr: 10277.3,
     };
     const moved = movedEqj(locus, -5000);
-    const batch = await starsIn(cellContaining(moved, 8), ALL, -5000);
-    const objects = await Promise.all([...batch.handles].map((handle) => catalog.objectOf(handle)));
+    const cell = cellContaining(moved, 8);
+    const batch = await starsIn(cell, ALL, -5000);
+    const handles = [...batch.handles.subarray(0, batch.count)];
+    const objects = await Promise.all(handles.map((handle) => catalog.objectOf(handle)));
     const found = objects.findIndex((object) => object?.id === 'HIP87937');
-    expect(3600 * separationDeg(eqjAt(batch, found), moved)).toBeLessThan(3);
+    expect(3600 * separationDeg(eqjAt(cell, batch, found), moved)).toBeLessThan(3);
     expect(batch.fastestMasPerYr).toBeCloseTo(10308, 0);
   });
 
-  it('are where their objects are', async () => {
-    const batch = await starsIn(ORION, ALL, 500);
+  // Corner cells take in stars from two other faces.
+  const CORNERS = [0, 1, 2, 3, 4, 5].map((face) => ({ face, level: 5, column: 0, row: 31 }));
+  const POLE = cellContaining([0, 0, 1], 5);
+
+  it.each([ORION, POLE, ...CORNERS])('are where their objects are, in %j', async (cell) => {
+    const batch = await starsIn(cell, ALL, 500);
     expect(batch.count).toBeGreaterThan(100);
     for (let i = 0; i < batch.count; i++) {
       const object = await catalog.objectOf(batch.handles[i]!);
       const moved = movedEqj(object!.locus as FixedLocus, 500);
-      expect(3600 * separationDeg(eqjAt(batch, i), moved)).toBeLessThan(0.2);
+      expect(3600 * separationDeg(eqjAt(cell, batch, i), moved)).toBeLessThan(0.2);
       expect(Math.abs(object!.vmag! - batch.vmag[i]!)).toBeLessThan(0.041);
     }
   });
 
   it('stop at the limit', async () => {
-    const { vmag } = await starsIn(ORION, ALL);
+    const vmag = magnitudesOf(await starsIn(ORION, ALL));
     for (const limit of [3, 7.5, 8.8, 10.5, 11.4, 12]) {
       expect((await starsIn(ORION, limit)).count).toBe(
         vmag.filter((v) => v <= limit + 1e-4).length,
@@ -202,10 +207,10 @@ describe('a faulty file', () => {
     const faulty = new StarCatalog({ read }, onFault);
     const whole = await starsIn(ORION, ALL, 27);
 
-    const { vmag } = await starsIn(ORION, ALL, 27, faulty);
+    const vmag = magnitudesOf(await starsIn(ORION, ALL, 27, faulty));
     expect(onFault.mock.calls).toEqual([['stars/mag9.bin']]);
     expect(vmag.length).toBeLessThan(whole.count);
-    expect(vmag.filter((v) => v > 10.2)).toEqual(whole.vmag.filter((v) => v > 10.2));
+    expect(vmag.filter((v) => v > 10.2)).toEqual(magnitudesOf(whole).filter((v) => v > 10.2));
 
     damaged = false;
     expect(await starsIn(ORION, ALL, 27, faulty)).toEqual(whole);

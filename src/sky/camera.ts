@@ -1,13 +1,5 @@
 import type { Mat3, Vec3 } from '@/astro/vector';
-import {
-  cross,
-  DEG_PER_RAD,
-  dot,
-  enuFromAltAz,
-  RAD_PER_DEG,
-  rotate,
-  rotateBack,
-} from '@/astro/vector';
+import { cross, DEG_PER_RAD, enuFromAltAz, RAD_PER_DEG, rotate, rotateBack } from '@/astro/vector';
 
 import { ramp } from './ramp';
 import type { ScreenPoint } from './scene';
@@ -36,7 +28,8 @@ export interface Camera extends Viewport {
   focalPt: number;
 }
 
-const bendAt = (fovDeg: number): number => ramp(fovDeg, 35, 130);
+/** Up to about the field of a phone's camera, the chart has a lens's perspective too. */
+const bendAt = (fovDeg: number): number => ramp(fovDeg, 70, 135);
 
 export function focalPtAt(fovDeg: number, longSidePt: number): number {
   const bend = bendAt(fovDeg);
@@ -102,19 +95,3 @@ export const isOnScreen = (camera: Camera, point: ScreenPoint, marginPt = 0): bo
   point.y >= -marginPt &&
   point.x <= camera.widthPt + marginPt &&
   point.y <= camera.heightPt + marginPt;
-
-/**
- * The 3×3 matrix that lays the unit square on four homogeneous screen points, given in the order
- * (0, 0), (1, 0), (1, 1), (0, 1). Neighbours that share corners meet without a gap.
- */
-export function screenFromUnitSquare(p00: Vec3, p10: Vec3, p11: Vec3, p01: Vec3): number[] {
-  const normal = cross(p10, p01);
-  const origin = -dot(p11, normal);
-  const across = dot(p00, cross(p11, p01)) / origin;
-  const down = dot(p00, cross(p10, p11)) / origin;
-  const matrix: number[] = [];
-  for (let row = 0; row < 3; row++) {
-    matrix.push(across * p10[row]! - p00[row]!, down * p01[row]! - p00[row]!, p00[row]!);
-  }
-  return matrix;
-}

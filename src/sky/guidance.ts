@@ -7,7 +7,7 @@ import { overlaps, squareAround } from './rects';
 import type { ScreenPoint, ScreenRect } from './scene';
 
 const ARRIVAL_DEG = 2;
-export const ARROW_CLEARANCE_PT = 26;
+const ARROW_CLEARANCE_PT = 26;
 
 export interface Arrow {
   tip: ScreenPoint;

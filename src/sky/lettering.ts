@@ -1,41 +1,63 @@
-import type { SkCanvas, SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkPaint, SkTextBlob, SkTypeface } from '@shopify/react-native-skia';
 
 import type { AssetReader } from '@/catalog/asset-reader';
 
-import type { Rgb, Scene, ScreenRect } from './scene';
+import type { Rgb, Scene, ScreenPoint, ScreenRect } from './scene';
 import { colorOf } from './skia-tools';
 import type { FileEvents } from './textures';
 import type { SkiaApi, View } from './view';
 
 const FONT_PATH = 'fonts/Inter_400Regular.ttf';
 const MAX_FONT_SCALE = 2.5;
+const MAX_BOXES = 2000;
 const LINE_HEIGHT = 1.2;
 const BASELINE = 0.8;
+const PLATE_OPACITY = 0.62;
 
 export interface TextBox {
-  text: string;
+  blob: SkTextBlob;
   font: SkFont;
+  glyphs: number[];
+  /** Of each glyph. */
+  advances: number[];
   width: number;
   height: number;
 }
 
-/** Not `getTextWidth`: on phones it sums in integers, and so loses up to a point a glyph. */
-const widthPtOf = (text: string, font: SkFont): number =>
-  font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+function boxOf(skia: SkiaApi, text: string, font: SkFont, sizePt: number): TextBox {
+  // Not `getTextWidth`: on phones it sums in integers, and so loses up to a point a glyph.
+  const glyphs = font.getGlyphIDs(text);
+  const advances = font.getGlyphWidths(glyphs);
+  const width = advances.reduce((sum, advance) => sum + advance, 0);
+  return {
+    blob: skia.TextBlob.MakeFromText(text, font),
+    font,
+    glyphs,
+    advances,
+    width,
+    height: sizePt * LINE_HEIGHT,
+  };
+}
 
-/** Measures and writes text in the bundled font, at the system's font scale. */
+/** Text that moves by whole pixels keeps its letters' spacing, and Skia keeps its glyphs' quads. */
+const onPixel = (pt: number, { pixelRatio }: Scene): number =>
+  Math.round(pt * pixelRatio) / pixelRatio;
+
+export const scaledSizePt = (baseSizePt: number, { fontScale }: Scene): number =>
+  baseSizePt * Math.min(fontScale, MAX_FONT_SCALE);
+
+/** Measures and writes text in the bundled font. */
 export class Lettering {
   loading = true;
   private typeface: SkTypeface | null = null;
   private readonly sizes = new Map<number, { font: SkFont; boxes: Map<string, TextBox> }>();
-  private readonly paint: SkPaint;
+  private readonly inks = new Map<Rgb, { paint: SkPaint; opacity: number }>();
 
   constructor(
     private readonly skia: SkiaApi,
     reader: AssetReader,
     events: FileEvents,
   ) {
-    this.paint = skia.Paint();
     void reader
       .read(FONT_PATH)
       .then((file) => {
@@ -50,48 +72,78 @@ export class Lettering {
   }
 
   /** Null until the font is there. */
-  measure(text: string, baseSizePt: number, scene: Scene): TextBox | null {
+  measure(text: string, sizePt: number): TextBox | null {
     if (!this.typeface) return null;
-    const sizePt = baseSizePt * Math.min(scene.fontScale, MAX_FONT_SCALE);
     let size = this.sizes.get(sizePt);
-    if (!size)
-      this.sizes.set(
-        sizePt,
-        (size = { font: this.skia.Font(this.typeface, sizePt), boxes: new Map() }),
-      );
+    if (!size) {
+      const font = this.skia.Font(this.typeface, sizePt);
+      font.setLinearMetrics(true); // Or each letter's width is rounded to a whole point.
+      this.sizes.set(sizePt, (size = { font, boxes: new Map() }));
+    }
     let box = size.boxes.get(text);
     if (!box) {
-      if (size.boxes.size > 2000) size.boxes.clear();
-      box = {
-        text,
-        font: size.font,
-        width: widthPtOf(text, size.font),
-        height: sizePt * LINE_HEIGHT,
-      };
-      size.boxes.set(text, box);
+      if (size.boxes.size > MAX_BOXES) {
+        size.boxes.forEach(({ blob }) => blob.dispose());
+        size.boxes.clear();
+      }
+      size.boxes.set(text, (box = boxOf(this.skia, text, size.font, sizePt)));
     }
     return box;
   }
 
   write(
     canvas: SkCanvas,
+    { scene, lighting }: View,
     box: TextBox,
     at: ScreenRect,
     color: Rgb,
     opacity: number,
-    { scene, lighting }: View,
   ): void {
-    const baseline = at.y + box.height * BASELINE;
     const plate = scene.lensFocalPt === null ? Math.max(lighting.day, 0.6 * lighting.afterglow) : 1;
     if (plate > 0.05) {
       // A dark plate keeps text readable on a bright sky or camera picture.
-      this.paint.setColor(colorOf(scene.palette.outline, 0.55 * plate * opacity));
       canvas.drawRRect(
         { rect: { x: at.x - 3, y: at.y, width: at.width + 6, height: at.height }, rx: 4, ry: 4 },
-        this.paint,
+        this.paintFor(scene.palette.outline, PLATE_OPACITY * plate * opacity),
       );
     }
-    this.paint.setColor(colorOf(color, opacity));
-    canvas.drawText(box.text, at.x, baseline, this.paint, box.font);
+    const paint = this.paintFor(color, opacity);
+    const baseline = onPixel(at.y + box.height * BASELINE, scene);
+    canvas.drawTextBlob(box.blob, onPixel(at.x, scene), baseline, paint);
+  }
+
+  /** Many short words in one draw, each centred on its point. */
+  writeMany(
+    canvas: SkCanvas,
+    { scene }: View,
+    words: { text: string; middle: ScreenPoint }[],
+    sizePt: number,
+    color: Rgb,
+  ): void {
+    const glyphs: number[] = [];
+    const origins: ScreenPoint[] = [];
+    let box: TextBox | null = null;
+    for (const { text, middle } of words) {
+      box = this.measure(text, sizePt);
+      if (!box) return;
+      const y = middle.y + box.height * (BASELINE - 0.5);
+      for (
+        let i = 0, x = onPixel(middle.x - box.width / 2, scene);
+        i < box.glyphs.length;
+        x += box.advances[i++]!
+      ) {
+        glyphs.push(box.glyphs[i]!);
+        origins.push({ x, y });
+      }
+    }
+    if (box) canvas.drawGlyphs(glyphs, origins, 0, 0, box.font, this.paintFor(color, 1));
+  }
+
+  /** A paint for each colour, so that most labels need no call to set one up. */
+  private paintFor(color: Rgb, opacity: number): SkPaint {
+    let ink = this.inks.get(color);
+    if (!ink) this.inks.set(color, (ink = { paint: this.skia.Paint(), opacity: NaN }));
+    if (ink.opacity !== opacity) ink.paint.setColor(colorOf(color, (ink.opacity = opacity)));
+    return ink.paint;
   }
 }

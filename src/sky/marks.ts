@@ -1,22 +1,29 @@
-import { apparentEnuFromEqj, movedEqj } from '@/astro/apparent';
-import type { Vec3 } from '@/astro/vector';
-import { dot, enuFromAltAz, RAD_PER_DEG, vectorFromRaDec } from '@/astro/vector';
-import { CONSTELLATIONS } from '@/catalog/constellations';
-import { MESSIER_OBJECTS } from '@/catalog/messier';
-import { namedStars } from '@/catalog/named-stars';
+import { dot, enuFromAltAz, RAD_PER_DEG } from '@/astro/vector';
+import type { Constellation } from '@/catalog/constellations';
+import { isWithin } from '@/catalog/cube-grid';
+import type { MessierObject } from '@/catalog/messier';
+import type { NamedStar } from '@/catalog/named-stars';
 import { knownObject } from '@/catalog/objects';
+import type { SkyObject } from '@/catalog/sky-object';
 
 import { isOnScreen, project } from './camera';
+import { screenPointThrough } from './corners';
 import type { DrawnBody } from './layers/bodies';
-import type { StarField } from './layers/star-field';
+import type { DrawnSky } from './layers/star-field';
+import type { Anchored } from './meshes/atlas';
+import type { PlacedPatch } from './placement';
+import { screenPointOfLocus } from './placement';
 import { ramp } from './ramp';
 import type { ScreenPoint, SkyPalette } from './scene';
 import { starRadiusPt } from './star-look';
+import { MESSIER_FADE_MAG, SYMBOL_RADIUS_PT } from './symbol-look';
 import type { View } from './view';
+import { isBelowHorizon } from './view';
 
 /** Something on screen that can carry a label and be tapped. */
 export interface Mark {
-  key: string;
+  /** Tells its label from the others from frame to frame. */
+  key: object | string;
   objectId: string | null;
   text: string | null;
   ink: keyof SkyPalette;
@@ -27,21 +34,14 @@ export interface Mark {
   /** Like a magnitude: the lower wins. */
   rank: number;
   opacity: number;
-  messier?: (typeof MESSIER_OBJECTS)[number];
 }
 
-interface Candidate {
-  eqj: Vec3;
-  /** Null when the mark does not show in this view. */
-  markAt: (view: View, point: ScreenPoint) => Mark | null;
-}
-
-// Tuned: how much brighter than the fade-out an object must be to be marked.
+// Tuned: how much brighter than the fade-out a star must be to be named.
 const STAR_NAME_MARGIN_MAG = 5.2;
 const BAYER_MARGIN_MAG = 4.3;
 const BAYER_FOV_DEG = 42;
-const MESSIER_MARGIN_MAG = 1.2;
-export const SYMBOL_RADIUS_PT = 4.5;
+/** The widest field that names a constellation, by its rank. */
+const NAMED_BELOW_FOV_DEG = { 1: 180, 2: 110, 3: 85 };
 
 const CARDINALS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'].map((text, i) => ({
   text,
@@ -58,154 +58,154 @@ const faintestNamedMag = ({ fadeOutMag, lighting, camera, scene }: View): number
       (camera.fovDeg < BAYER_FOV_DEG ? BAYER_MARGIN_MAG : STAR_NAME_MARGIN_MAG),
   );
 
-function candidatesNear(view: View, radiusRad: number): Candidate[] {
-  const candidates: Candidate[] = [];
-  const minCos = Math.cos(Math.min(Math.PI, radiusRad));
-  const add = (eqj: Vec3, markAt: Candidate['markAt']): void => {
-    if (dot(eqj, view.centerEqj) > minCos) candidates.push({ eqj, markAt });
-  };
-  const years = view.frame.yearsSinceJ2000;
-  const faintestMag = faintestNamedMag(view) + 0.4;
-  const centerDecDeg = Math.asin(view.centerEqj[2]) / RAD_PER_DEG;
-  const reachDeg = radiusRad / RAD_PER_DEG + Math.abs(years) / 600; // No named star moves 6″ a year.
+const starMark = (view: View, star: NamedStar, text: string, point: ScreenPoint): Mark => ({
+  key: star,
+  objectId: star.id,
+  text,
+  ink: 'starName',
+  sizePt: 12,
+  point,
+  radiusPt: starRadiusPt((view.fadeOutMag - star.vmag) * view.contrast) + 1,
+  rank: star.vmag,
+  opacity: 0.85,
+});
 
-  for (const star of namedStars()) {
-    if (star.vmag > faintestMag) break;
-    if (!star.properName && view.camera.fovDeg > 1.5 * BAYER_FOV_DEG) continue;
-    if (Math.abs(star.locus.decDeg - centerDecDeg) > reachDeg) continue;
-    add(movedEqj(star.locus, years), (now, point) => {
-      const text = star.properName ?? (now.camera.fovDeg < BAYER_FOV_DEG ? star.bayer : null);
-      if (!text || star.vmag > faintestNamedMag(now)) return null;
-      const radiusPt = starRadiusPt((now.fadeOutMag - star.vmag) * now.contrast) + 1;
-      return {
-        key: star.id,
-        objectId: star.id,
-        text,
-        ink: 'starName',
-        sizePt: 12,
-        point,
-        radiusPt,
-        rank: star.vmag,
-        opacity: 0.85,
-      };
-    });
-  }
-  for (const messier of MESSIER_OBJECTS) {
-    if (messier.vmag > view.fadeOutMag) continue;
-    add(movedEqj(messier.locus, years), (now, point) => {
-      const opacity = ramp(
-        now.fadeOutMag - messier.vmag,
-        MESSIER_MARGIN_MAG - 0.6,
-        MESSIER_MARGIN_MAG,
-      );
-      if (opacity === 0) return null;
-      const truePt = (messier.minorArcmin / 120) * RAD_PER_DEG * now.camera.focalPt;
-      const text =
-        now.camera.fovDeg < 15 && messier.otherName
-          ? `${messier.name} · ${messier.otherName}`
-          : messier.name;
-      const radiusPt = Math.max(SYMBOL_RADIUS_PT, Math.min(truePt, 120));
-      return {
-        key: messier.id,
-        objectId: messier.id,
-        text,
-        ink: 'deepSky',
-        sizePt: 11,
-        point,
-        radiusPt,
-        rank: messier.vmag,
-        opacity: 0.9 * opacity,
-        messier,
-      };
-    });
-  }
-  for (const { id, name, rank, labelPlaces } of CONSTELLATIONS) {
-    const text = [...name.toUpperCase()].join('\u2009');
-    labelPlaces.forEach(({ raDeg, decDeg }, part) => {
-      const key = `${id}${part}`;
-      add(vectorFromRaDec(raDeg, decDeg), ({ scene, camera }, point) =>
-        scene.names &&
-        camera.fovDeg > 10 &&
-        camera.fovDeg < (rank === 3 ? 85 : rank === 2 ? 110 : 180)
-          ? {
-              key,
-              objectId: id,
-              text,
-              ink: 'figure',
-              sizePt: 11,
-              point,
-              radiusPt: null,
-              rank: 1.5 + rank,
-              opacity: 0.8,
-            }
-          : null,
-      );
-    });
-  }
-  return candidates;
+function messierMark({ camera, fadeOutMag }: View, item: MessierObject, point: ScreenPoint): Mark {
+  const truePt = (item.minorArcmin / 120) * RAD_PER_DEG * camera.focalPt;
+  return {
+    key: item,
+    objectId: item.id,
+    text: camera.fovDeg < 15 && item.otherName ? `${item.name} · ${item.otherName}` : item.name,
+    ink: 'deepSky',
+    sizePt: 11,
+    point,
+    radiusPt: Math.max(SYMBOL_RADIUS_PT, Math.min(truePt, 120)),
+    rank: item.vmag,
+    opacity: 0.9 * ramp(fadeOutMag - item.vmag, MESSIER_FADE_MAG[0], MESSIER_FADE_MAG[1]),
+  };
 }
 
-/** Lists the marks of a frame. The sky is searched again only when the view has left its margin. */
-export class MarkFinder {
-  private candidates: Candidate[] = [];
-  private searched: View | null = null;
+const spacedNames: Record<string, string> = {};
 
-  find(view: View, stars: StarField, bodies: DrawnBody[], groundHides: boolean): Mark[] {
-    const last = this.searched;
-    if (
-      !last ||
-      dot(last.centerEqj, view.centerEqj) < Math.cos(0.2 * view.radiusRad) ||
-      view.radiusRad > 1.1 * last.radiusRad ||
-      view.radiusRad < 0.7 * last.radiusRad ||
-      faintestNamedMag(view) > faintestNamedMag(last) + 0.4 ||
-      view.fadeOutMag > last.fadeOutMag + 0.4 ||
-      Math.abs(view.frame.yearsSinceJ2000 - last.frame.yearsSinceJ2000) > 1
-    ) {
-      this.searched = view;
-      this.candidates = candidatesNear(view, 1.4 * view.radiusRad);
-    }
+const constellationMark = (place: Anchored<Constellation>, point: ScreenPoint): Mark => ({
+  key: place,
+  objectId: place.item.id,
+  text: (spacedNames[place.item.id] ??= [...place.item.name.toUpperCase()].join('\u2009')),
+  ink: 'figure',
+  sizePt: 11,
+  point,
+  radiusPt: null,
+  rank: 1.5 + place.item.rank,
+  opacity: 0.8,
+});
 
-    const marks: Mark[] = [];
-    const minCos = Math.cos(1.1 * view.radiusRad);
-    for (const { eqj, markAt } of this.candidates) {
-      if (dot(eqj, view.centerEqj) < minCos) continue;
-      const enu = apparentEnuFromEqj(view.frame, eqj);
-      const point = groundHides && enu[2] < 0 ? null : project(view.camera, enu);
-      const mark = point && isOnScreen(view.camera, point) && markAt(view, point);
-      if (!mark) continue;
-      if (mark.radiusPt !== null) mark.point = stars.screenPointOf(view, eqj) ?? mark.point;
-      marks.push(mark);
+const bodyMark = (view: View, { id, point, radiusPt, state }: DrawnBody): Mark => ({
+  key: id,
+  objectId: id,
+  text: view.fadeOutMag - state.vmag > 2 ? knownObject(id)!.name : null,
+  ink: 'bodyName',
+  sizePt: 13,
+  point,
+  radiusPt: id === 'sun' ? 1.6 * radiusPt : radiusPt + 1,
+  rank: state.vmag - 2,
+  opacity: 0.95,
+});
+
+const cardinalMark = (text: string, major: boolean, point: ScreenPoint): Mark => ({
+  key: text,
+  objectId: null,
+  text,
+  ink: 'cardinal',
+  sizePt: major ? 17 : 12,
+  point,
+  radiusPt: 2,
+  rank: -9,
+  opacity: 1,
+});
+
+function landmarkMarks(view: View, { placed, meshes }: DrawnSky, groundHides: boolean): Mark[] {
+  const { camera, scene } = view;
+  const shownPoint = (on: PlacedPatch, { a, b, eqj }: Anchored<unknown>): ScreenPoint | null => {
+    // A mesh that stands in holds more than the patch.
+    if (!isWithin(on.patch.bounds, a, b)) return null;
+    const point = screenPointThrough(on.screenFromFace, a, b);
+    return isOnScreen(camera, point) && !(groundHides && isBelowHorizon(view, eqj)) ? point : null;
+  };
+  const faintestStarMag = faintestNamedMag(view);
+  const faintestMessierMag = view.fadeOutMag - MESSIER_FADE_MAG[0];
+  const marks: Mark[] = [];
+  for (let index = 0; index < placed.length; index++) {
+    const landmarks = meshes[index]?.landmarks;
+    if (!landmarks) continue;
+    const { stars, messier, constellations } = landmarks;
+    const on = placed[index]!;
+    for (let i = 0; i < stars.length && stars[i]!.item.vmag <= faintestStarMag; i++) {
+      const { item } = stars[i]!;
+      const text = item.properName ?? (camera.fovDeg < BAYER_FOV_DEG ? item.bayer : null);
+      const point = text && shownPoint(on, stars[i]!);
+      if (point) marks.push(starMark(view, item, text, point));
     }
-    for (const { id, point, radiusPt, state } of bodies) {
-      if (groundHides && state.apparentEnu[2] < -state.radiusDeg * RAD_PER_DEG) continue;
-      const text = view.fadeOutMag - state.vmag > 2 ? knownObject(id)!.name : null;
-      marks.push({
-        key: id,
-        objectId: id,
-        text,
-        ink: 'bodyName',
-        sizePt: 13,
-        point,
-        radiusPt: id === 'sun' ? 1.6 * radiusPt : radiusPt + 1,
-        rank: state.vmag - 2,
-        opacity: 0.95,
-      });
+    for (let i = 0; i < messier.length; i++) {
+      const { item } = messier[i]!;
+      const point = item.vmag < faintestMessierMag && shownPoint(on, messier[i]!);
+      if (point) marks.push(messierMark(view, item, point));
     }
-    for (const { text, enu, major } of view.scene.site ? CARDINALS : []) {
-      const point = project(view.camera, enu);
-      if (!point || !isOnScreen(view.camera, point)) continue;
-      marks.push({
-        key: text,
-        objectId: null,
-        text,
-        ink: 'cardinal',
-        sizePt: major ? 17 : 12,
-        point,
-        radiusPt: 2,
-        rank: -9,
-        opacity: 1,
-      });
+    if (!scene.names || camera.fovDeg <= 10) continue;
+    for (let i = 0; i < constellations.length; i++) {
+      const place = constellations[i]!;
+      const point = camera.fovDeg < NAMED_BELOW_FOV_DEG[place.item.rank] && shownPoint(on, place);
+      if (point) marks.push(constellationMark(place, point));
     }
-    return marks.sort((a, b) => a.rank - b.rank);
   }
+  return marks;
+}
+
+/** Takes an object's mark out of the list, or makes one, with its name whatever its brightness. */
+function takeChosenMark(view: View, sky: DrawnSky, marks: Mark[], object: SkyObject): Mark | null {
+  const index = marks.findIndex(({ objectId }) => objectId === object.id);
+  if (index >= 0) {
+    const mark = marks.splice(index, 1)[0]!;
+    return { ...mark, text: mark.text ?? object.name, opacity: 0.95 };
+  }
+  const point =
+    object.kind !== 'constellation' && screenPointOfLocus(view, sky.placed, object.locus);
+  if (!point || !isOnScreen(view.camera, point)) return null;
+  const { id, name } = object;
+  return {
+    key: id,
+    objectId: id,
+    text: name,
+    ink: 'marker',
+    sizePt: 12,
+    point,
+    radiusPt: 4,
+    rank: 0,
+    opacity: 0.95,
+  };
+}
+
+/** The marks of a frame: the chosen objects', then the rest in order of rank. */
+export function marksOf(
+  view: View,
+  sky: DrawnSky,
+  bodies: DrawnBody[],
+  groundHides: boolean,
+): Mark[] {
+  const { camera, scene } = view;
+  const marks = landmarkMarks(view, sky, groundHides);
+  for (const body of bodies) {
+    const { apparentEnu, radiusDeg } = body.state;
+    if (!groundHides || apparentEnu[2] > -radiusDeg * RAD_PER_DEG) marks.push(bodyMark(view, body));
+  }
+  const minCos = Math.cos(view.radiusRad);
+  for (const { text, enu, major } of scene.site ? CARDINALS : []) {
+    const point = dot(enu, camera.viewFromEnu[2]) > minCos && project(camera, enu);
+    if (point && isOnScreen(camera, point)) marks.push(cardinalMark(text, major, point));
+  }
+  marks.sort((a, b) => a.rank - b.rank);
+  for (const chosen of [scene.target, scene.selected]) {
+    const mark = chosen && takeChosenMark(view, sky, marks, chosen);
+    if (mark) marks.unshift(mark);
+  }
+  return marks;
 }

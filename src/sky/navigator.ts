@@ -2,7 +2,7 @@ import { apparentEnuOf } from '@/astro/apparent';
 import type { SkyFrame } from '@/astro/frames';
 import type { Locus } from '@/astro/locus';
 import type { Vec3 } from '@/astro/vector';
-import { altAzFromEnu, clamp, DEG_PER_RAD, wrapDeg } from '@/astro/vector';
+import { altAzFromEnu, clamp, DEG_PER_RAD, shortestTurnDeg, wrapDeg } from '@/astro/vector';
 
 import type { Camera, Viewport } from './camera';
 import {
@@ -20,8 +20,6 @@ const FLIGHT_MS = 900;
 const GLIDE_DECAY_MS = 280; // Tuned.
 const GLIDE_REST_PT_PER_S = 12;
 
-const shortestTurnDeg = (deg: number): number => wrapDeg(deg + 180) - 180;
-
 interface Heading {
   altDeg: number;
   azDeg: number;
@@ -32,7 +30,9 @@ interface Heading {
 export class Navigator implements Heading {
   altDeg = 30;
   azDeg = 180;
-  fovDeg = 90;
+  fovDeg = 85;
+  /** Counts drags and zooms, a glide's included. */
+  handMoves = 0;
   private followed: Locus | null = null;
   private flight: { from: Heading; to: Heading; elapsedMs: number } | null = null;
   private glidePtPerS: ScreenPoint | null = null;
@@ -126,6 +126,7 @@ export class Navigator implements Heading {
     to: ScreenPoint,
     travelRad: number,
   ): void {
+    this.handMoves++;
     const grabbedEnu = unproject(before, from);
     const ray = viewRayAt(after, to);
     const rayAltRad = Math.atan2(ray[1], ray[2]);

@@ -1,21 +1,13 @@
-import { apparentEnuFromEqj } from '@/astro/apparent';
 import type { Vec3 } from '@/astro/vector';
-import { clamp, dot, RAD_PER_DEG, rotate, separationDeg } from '@/astro/vector';
+import { clamp, dot } from '@/astro/vector';
 import type { Cell, CellBounds } from '@/catalog/cube-grid';
-import {
-  cellBounds,
-  cellIndex,
-  childCells,
-  eqjFromFacePoint,
-  FACE_FROM_EQJ,
-} from '@/catalog/cube-grid';
+import { cellBounds, cellIndex, childCells, eqjFromFacePoint } from '@/catalog/cube-grid';
 
-import { projectHomogeneous, screenFromUnitSquare } from './camera';
-import type { ScreenPoint } from './scene';
-import type { View } from './view';
+import type { Corner } from './corners';
+import { cornerAt } from './corners';
 
 export const WIDEST_LEVEL = 2;
-const DEEPEST_LEVEL = 8;
+export const DEEPEST_LEVEL = 8;
 
 /** Each level serves one octave of zoom, and its cells span about a quarter of the field. */
 export const levelAt = (fovDeg: number): number =>
@@ -23,88 +15,88 @@ export const levelAt = (fovDeg: number): number =>
 
 export const widestFovDegOf = (level: number): number => 120 / 2 ** (level - WIDEST_LEVEL);
 
-/** A cell of the sky, laid flat as a unit square and drawn through one matrix. */
+/** A cell of the sky, laid flat on its cube face and drawn through one matrix. */
 export interface Patch {
   key: number;
   cell: Cell;
   bounds: CellBounds;
-  cornersEqj: [Vec3, Vec3, Vec3, Vec3];
+  /** Round the patch from (aMin, bMin), first along a. Neighbours share them. */
+  corners: [Corner, Corner, Corner, Corner];
   centerEqj: Vec3;
   radiusRad: number;
+  parent: Patch | null;
+  children: Patch[] | null;
 }
 
 export const patchKey = (cell: Cell): number => cellIndex(cell) * 16 + cell.level;
 
-const MAX_KNOWN_PATCHES = 4000;
-const known = new Map<number, Patch>();
+/** The patch of the widest level that holds this one. */
+export const regionOf = (patch: Patch): Patch =>
+  patch.cell.level > WIDEST_LEVEL ? regionOf(patch.parent!) : patch;
 
-function patchOf(cell: Cell): Patch {
-  const key = patchKey(cell);
-  let patch = known.get(key);
-  if (!patch) {
+const RINGS = 8;
+const MAX_CORNERS = 6000;
+const CORNERS_PER_EDGE = (1 << DEEPEST_LEVEL) + 1;
+
+/** The quadtree of patches. It grows where the view has been, and is cut down when it is large. */
+export class PatchTree {
+  /** How many patches it has made so far. */
+  grown = 0;
+  private readonly corners = new Map<number, Corner>();
+  private faces: Patch[] = [];
+
+  /** The patches that reach into a circle and are not split, roughly from its centre outward. */
+  near(centerEqj: Vec3, radiusRad: number, isSplit: (patch: Patch) => boolean): Patch[] {
+    if (this.faces.length === 0 || this.corners.size > MAX_CORNERS) {
+      this.corners.clear();
+      this.faces = [0, 1, 2, 3, 4, 5].map((face) =>
+        this.grow({ face, level: 0, column: 0, row: 0 }, null),
+      );
+    }
+    // Rings cost an interpreter far less than a sort.
+    const rings: Patch[][] = Array.from({ length: RINGS }, () => []);
+    const visit = (patches: Patch[]): void => {
+      for (let i = 0; i < patches.length; i++) {
+        const patch = patches[i]!;
+        const distanceRad = Math.acos(clamp(dot(patch.centerEqj, centerEqj), -1, 1));
+        const share = distanceRad / (radiusRad + patch.radiusRad);
+        if (share >= 1) continue;
+        if (isSplit(patch)) visit(patch.children ?? this.growChildren(patch));
+        else rings[Math.floor(share * RINGS)]!.push(patch);
+      }
+    };
+    visit(this.faces);
+    return ([] as Patch[]).concat(...rings);
+  }
+
+  private growChildren(patch: Patch): Patch[] {
+    return (patch.children = childCells(patch.cell).map((cell) => this.grow(cell, patch)));
+  }
+
+  private grow(cell: Cell, parent: Patch | null): Patch {
     const bounds = cellBounds(cell);
     const { aMin, aMax, bMin, bMax } = bounds;
-    const at = (a: number, b: number): Vec3 => eqjFromFacePoint(cell.face, a, b);
-    const cornersEqj: Patch['cornersEqj'] = [
-      at(aMin, bMin),
-      at(aMax, bMin),
-      at(aMax, bMax),
-      at(aMin, bMax),
+    const corners: Patch['corners'] = [
+      this.corner(cell, 0, 0, aMin, bMin),
+      this.corner(cell, 1, 0, aMax, bMin),
+      this.corner(cell, 1, 1, aMax, bMax),
+      this.corner(cell, 0, 1, aMin, bMax),
     ];
-    const centerEqj = at((aMin + aMax) / 2, (bMin + bMax) / 2);
-    const radiusRad =
-      Math.max(...cornersEqj.map((corner) => separationDeg(corner, centerEqj))) * RAD_PER_DEG;
-    patch = { key, cell, bounds, cornersEqj, centerEqj, radiusRad };
-    if (known.size >= MAX_KNOWN_PATCHES) known.clear();
-    known.set(key, patch);
+    const centerEqj = eqjFromFacePoint(cell.face, (aMin + aMax) / 2, (bMin + bMax) / 2);
+    let leastCos = 1;
+    for (let i = 0; i < 4; i++) leastCos = Math.min(leastCos, dot(corners[i]!.eqj, centerEqj));
+    const radiusRad = Math.acos(leastCos);
+    this.grown++;
+    const key = patchKey(cell);
+    return { key, cell, bounds, corners, centerEqj, radiusRad, parent, children: null };
   }
-  return patch;
-}
 
-/** The patches of a level that reach into a circle, nearest first. */
-export function patchesNear(centerEqj: Vec3, radiusRad: number, level: number): Patch[] {
-  const found: Patch[] = [];
-  const visit = (cell: Cell): void => {
-    const patch = patchOf(cell);
-    const reachRad = Math.min(Math.PI, radiusRad + patch.radiusRad);
-    if (dot(patch.centerEqj, centerEqj) < Math.cos(reachRad)) return;
-    if (cell.level === level) found.push(patch);
-    else childCells(cell).forEach(visit);
-  };
-  for (let face = 0; face < 6; face++) visit({ face, level: 0, column: 0, row: 0 });
-  return found.sort((a, b) => dot(b.centerEqj, centerEqj) - dot(a.centerEqj, centerEqj));
-}
-
-/** Where a direction, of any length, lies in the patch's unit square. */
-export function patchPoint({ cell, bounds }: Patch, eqj: Vec3): ScreenPoint {
-  const onFace = rotate(FACE_FROM_EQJ[cell.face]!, eqj);
-  return {
-    x: (onFace[0] / onFace[2] - bounds.aMin) / (bounds.aMax - bounds.aMin),
-    y: (onFace[1] / onFace[2] - bounds.bMin) / (bounds.bMax - bounds.bMin),
-  };
-}
-
-/** Halos reach this far beyond their patch. */
-const OVERHANG_PT = 24;
-
-/** The matrix that lays the unit square on four J2000 corners, or null when they are off screen. */
-export function screenFromCorners(
-  { camera, frame }: View,
-  cornersEqj: readonly Vec3[],
-): number[] | null {
-  const corners: Vec3[] = [];
-  let sharedOutside = 15;
-  for (let i = 0; i < 4; i++) {
-    const point = projectHomogeneous(camera, apparentEnuFromEqj(frame, cornersEqj[i]!));
-    const w = point[2];
-    sharedOutside &=
-      (point[0] < -OVERHANG_PT * w ? 1 : 0) |
-      (point[0] > (camera.widthPt + OVERHANG_PT) * w ? 2 : 0) |
-      (point[1] < -OVERHANG_PT * w ? 4 : 0) |
-      (point[1] > (camera.heightPt + OVERHANG_PT) * w ? 8 : 0);
-    corners.push(point);
+  private corner(cell: Cell, across: number, up: number, a: number, b: number): Corner {
+    const shift = DEEPEST_LEVEL - cell.level;
+    const row = cell.face * CORNERS_PER_EDGE + ((cell.row + up) << shift);
+    const key = row * CORNERS_PER_EDGE + ((cell.column + across) << shift);
+    let corner = this.corners.get(key);
+    if (!corner) this.corners.set(key, (corner = cornerAt(eqjFromFacePoint(cell.face, a, b))));
+    return corner;
   }
-  return sharedOutside
-    ? null
-    : screenFromUnitSquare(corners[0]!, corners[1]!, corners[2]!, corners[3]!);
 }

@@ -1,12 +1,13 @@
-import { apparentEnuFromEqj } from '@/astro/apparent';
-import type { Vec3 } from '@/astro/vector';
+import { eqjFromFacePoint } from '@/catalog/cube-grid';
 
+import { screenPointThrough } from './corners';
 import type { ShownLabel } from './layers/labels';
-import type { StarField } from './layers/star-field';
+import type { DrawnSky } from './layers/star-field';
 import type { Mark } from './marks';
 import { overlaps, squareAround } from './rects';
 import type { ScreenPoint } from './scene';
 import type { View } from './view';
+import { isBelowHorizon } from './view';
 
 const FINGER_PT = 24;
 /** Tuned: a magnitude of brightness makes up for this much of a miss. */
@@ -33,7 +34,7 @@ export function pickAt(
   view: View,
   marks: Mark[],
   labels: ShownLabel[],
-  stars: StarField,
+  { placed, meshes }: DrawnSky,
   groundHides: boolean,
 ): Pick | null {
   const label = labels.find(
@@ -44,23 +45,23 @@ export function pickAt(
   const mark = notableMarkNear(marks, at, FINGER_PT);
   let best: Pick | null = mark ? { objectId: mark.objectId! } : null;
   let bestCost = mark ? missPt(mark, at) + PT_PER_MAG * mark.rank : Infinity;
-  for (const batch of stars.shownStars()) {
-    for (let i = 0; i < batch.count; i++) {
-      const vmag = batch.vmag[i]!;
+  const inWideNebula = mark?.ink === 'deepSky' && mark.radiusPt! > FINGER_PT;
+  placed.forEach(({ patch, screenFromFace }, index) => {
+    const stars = meshes[index]?.stars;
+    for (let i = 0; stars && i < stars.count; i++) {
+      const vmag = stars.vmag[i]!;
       if (vmag > view.fadeOutMag - 0.3) continue;
-      const eqj: Vec3 = [batch.eqj[3 * i]!, batch.eqj[3 * i + 1]!, batch.eqj[3 * i + 2]!];
-      const point = stars.screenPointOf(view, eqj);
-      const distancePt = point ? Math.hypot(point.x - at.x, point.y - at.y) : Infinity;
+      const point = screenPointThrough(screenFromFace, stars.a[i]!, stars.b[i]!);
+      const distancePt = Math.hypot(point.x - at.x, point.y - at.y);
       // Within a wide nebula, only a tap right on a star means that star.
       const cost =
-        distancePt < 4 && mark?.messier && mark.radiusPt! > FINGER_PT
-          ? distancePt - 100
-          : distancePt + PT_PER_MAG * vmag;
+        inWideNebula && distancePt < 4 ? distancePt - 100 : distancePt + PT_PER_MAG * vmag;
       if (distancePt > FINGER_PT || cost >= bestCost) continue;
-      if (groundHides && apparentEnuFromEqj(view.frame, eqj)[2] < 0) continue;
-      best = { starHandle: batch.handles[i]! };
+      const eqj = eqjFromFacePoint(patch.cell.face, stars.a[i]!, stars.b[i]!);
+      if (groundHides && isBelowHorizon(view, eqj)) continue;
+      best = { starHandle: stars.handles[i]! };
       bestCost = cost;
     }
-  }
+  });
   return best;
 }

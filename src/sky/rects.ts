@@ -1,16 +1,26 @@
+import type { CellBounds } from '@/catalog/cube-grid';
+
 import type { ScreenPoint, ScreenRect } from './scene';
 
+/** Negative when they overlap. */
+export const gapBetween = (a: ScreenRect, b: ScreenRect): number =>
+  Math.max(a.x - b.x - b.width, b.x - a.x - a.width, a.y - b.y - b.height, b.y - a.y - a.height);
+
 export const overlaps = (a: ScreenRect, b: ScreenRect, gapPt = 0): boolean =>
-  a.x < b.x + b.width + gapPt &&
-  b.x < a.x + a.width + gapPt &&
-  a.y < b.y + b.height + gapPt &&
-  b.y < a.y + a.height + gapPt;
+  gapBetween(a, b) < gapPt;
 
 export const squareAround = ({ x, y }: ScreenPoint, halfSide: number): ScreenRect => ({
   x: x - halfSide,
   y: y - halfSide,
   width: 2 * halfSide,
   height: 2 * halfSide,
+});
+
+export const rectOf = ({ aMin, aMax, bMin, bMax }: CellBounds): ScreenRect => ({
+  x: aMin,
+  y: bMin,
+  width: aMax - aMin,
+  height: bMax - bMin,
 });
 
 export const centerOf = (rect: ScreenRect): ScreenPoint => ({

@@ -1,10 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { apparentEnuOf } from '@/astro/apparent';
-import { constellationAbbrAt } from '@/astro/constellation-at';
-import { skyFrameAt } from '@/astro/frames';
 import type { AssetReader } from '@/catalog/asset-reader';
-import { CONSTELLATIONS } from '@/catalog/constellations';
 import type { StarCatalog } from '@/catalog/star-catalog';
 
 import type { Camera, Viewport } from './camera';
@@ -14,17 +11,19 @@ import { Bodies } from './layers/bodies';
 import { DeepSkyPictures } from './layers/deep-sky';
 import { Frames } from './layers/frames';
 import { Labels } from './layers/labels';
-import { MeshCache } from './layers/mesh-cache';
 import { Pointers } from './layers/pointers';
-import type { LitFigure } from './layers/star-field';
+import type { DrawnSky } from './layers/star-field';
 import { StarField } from './layers/star-field';
 import { Lettering } from './lettering';
+import { LitFigure } from './lit-figure';
 import type { Mark } from './marks';
-import { MarkFinder } from './marks';
+import { marksOf } from './marks';
+import { MeshCache } from './meshes/mesh-cache';
+import { momentOf } from './moment';
 import { Navigator } from './navigator';
 import type { Pick } from './picking';
 import { notableMarkNear, pickAt } from './picking';
-import { fadeToward, mix } from './ramp';
+import { mix } from './ramp';
 import { centerOf } from './rects';
 import { restMsAfter } from './rest-time';
 import type { Scene, ScreenPoint } from './scene';
@@ -34,7 +33,6 @@ import type { SkiaApi, View } from './view';
 import { viewOf } from './view';
 
 const IDENTIFY_REACH_PT = 70;
-const FIGURE_CHECK_MS = 250;
 const RECENTER_MS = 90;
 
 /** Draws a scene layer by layer, and knows what it drew. */
@@ -42,8 +40,9 @@ export class SkyRenderer {
   readonly navigator = new Navigator();
   readonly labels: Labels;
   readonly pointers: Pointers;
-  /** The last frame. */
+  /** These two are of the last frame. */
   view: View | null = null;
+  sky: DrawnSky | null = null;
   private readonly meshes: MeshCache;
   private readonly textures: Textures;
   private readonly lettering: Lettering;
@@ -52,10 +51,7 @@ export class SkyRenderer {
   private readonly bodies: Bodies;
   private readonly air: Air;
   private readonly frames: Frames;
-  private readonly markFinder = new MarkFinder();
-  private readonly lit: LitFigure = { index: -1, amount: 0 };
-  private figureAtCenter = '';
-  private figureAgeMs = Infinity;
+  private readonly lit = new LitFigure();
   private marks: Mark[] = [];
   private animating = true;
 
@@ -68,8 +64,8 @@ export class SkyRenderer {
     this.bodies = new Bodies(skia, this.textures);
     this.air = new Air(skia, this.textures);
     this.frames = new Frames(skia, this.lettering);
-    this.labels = new Labels(skia, this.lettering);
-    this.pointers = new Pointers(skia, this.lettering, this.stars);
+    this.labels = new Labels(this.lettering);
+    this.pointers = new Pointers(skia, this.lettering);
   }
 
   /** Everything has loaded, and nothing fades or flies. */
@@ -79,36 +75,44 @@ export class SkyRenderer {
     );
   }
 
+  /** What the meshes and textures take. */
+  get cachedBytes(): number {
+    return this.meshes.bytes + this.textures.bytes;
+  }
+
   private get groundHides(): boolean {
     return this.air.groundOpacity > 0.9;
   }
 
   /** Returns how long the picture stays good, in milliseconds. */
   draw(canvas: SkCanvas, scene: Scene, stepMs: number): number {
-    const frame = skyFrameAt(scene.utcMs, scene.site);
+    const moment = momentOf(scene, this.view);
+    const { frame } = moment;
     const { viewport, recentering } = this.viewportOf(scene, stepMs);
     this.navigator.step(stepMs, frame, viewport);
-    const view = (this.view = viewOf(scene, frame, this.cameraOf(scene, viewport), stepMs));
-    const lighting = this.lightFigure(view);
+    const view = (this.view = viewOf(scene, moment, this.cameraOf(scene, viewport), stepMs));
+    this.lit.step(view);
 
     // Light is added, so it needs something opaque beneath: black, or a veil over the camera.
     canvas.drawColor(Float32Array.of(0, 0, 0, scene.lensFocalPt === null ? 1 : 0.45));
     this.pictures.draw(canvas, view);
-    this.stars.draw(canvas, view, this.lit, this.air.groundOpacity === 1);
-    this.bodies.draw(canvas, view);
+    // A camera frame is drawn over the ground too, and needs the patches there.
+    const skipsGround = this.air.groundOpacity === 1 && !scene.framing;
+    const sky = (this.sky = this.stars.draw(canvas, view, this.lit, skipsGround));
+    this.bodies.draw(canvas, view, sky.placed);
     this.air.draw(
       canvas,
       view,
       scene.target !== null && apparentEnuOf(scene.target.locus, frame)[2] < 0,
     );
-    if (scene.framing) this.frames.draw(canvas, view, scene.framing);
-    const taken = this.pointers.draw(canvas, view, this.bodies.drawn);
-    this.marks = this.markFinder.find(view, this.stars, this.bodies.drawn, this.groundHides);
-    this.labels.draw(canvas, view, this.marks, scene.obstacles.concat(taken));
+    const numbers = scene.framing ? this.frames.draw(canvas, view, sky, scene.framing) : [];
+    const arrow = this.pointers.draw(canvas, view, sky.placed, this.bodies.drawn);
+    this.marks = marksOf(view, sky, this.bodies.drawn, this.groundHides);
+    this.labels.draw(canvas, view, this.marks, scene.obstacles.concat(numbers, arrow));
 
     this.animating =
       recentering ||
-      lighting ||
+      this.lit.busy ||
       this.navigator.moving ||
       this.stars.busy ||
       this.pictures.busy ||
@@ -120,7 +124,8 @@ export class SkyRenderer {
   pick(at: ScreenPoint): Pick | null {
     return (
       this.view &&
-      pickAt(at, this.view, this.marks, this.labels.shown, this.stars, this.groundHides)
+      this.sky &&
+      pickAt(at, this.view, this.marks, this.labels.shown, this.sky, this.groundHides)
     );
   }
 
@@ -129,7 +134,7 @@ export class SkyRenderer {
     if (!this.view) return null;
     return (
       notableMarkNear(this.marks, this.view.camera.center, IDENTIFY_REACH_PT)?.objectId ??
-      this.figureAtCenter
+      this.lit.abbrAtCenter
     );
   }
 
@@ -151,23 +156,5 @@ export class SkyRenderer {
     return lensFocalPt === null
       ? chartCamera(arViewFromEnu, viewport, this.navigator.fovDeg)
       : lensCamera(arViewFromEnu, viewport, lensFocalPt);
-  }
-
-  /** Fades the chosen constellation, or the one at the centre, in and out. True while it fades. */
-  private lightFigure({ scene, centerEqj, stepMs }: View): boolean {
-    this.figureAgeMs += stepMs;
-    if (this.figureAgeMs > FIGURE_CHECK_MS || !this.animating) {
-      this.figureAgeMs = 0;
-      this.figureAtCenter = constellationAbbrAt(centerEqj);
-    }
-    const chosen = [scene.selected, scene.target].find(
-      (object) => object?.kind === 'constellation',
-    );
-    const id = chosen?.id ?? this.figureAtCenter;
-    const isLit = CONSTELLATIONS[this.lit.index]?.id === id;
-    this.lit.amount = fadeToward(this.lit.amount, Number(isLit), stepMs);
-    if (this.lit.amount <= 0)
-      this.lit.index = CONSTELLATIONS.findIndex((figure) => figure.id === id);
-    return this.lit.index >= 0 && this.lit.amount < 1;
   }
 }

@@ -1,5 +1,4 @@
-import { MS_PER_SIDEREAL_DAY } from '@/astro/time';
-
+import { turningMsFor } from './moment';
 import type { View } from './view';
 
 /** With the wait for the display, about 20 frames a second. */
@@ -13,8 +12,7 @@ export function restMsAfter({
   hasAir,
   lighting,
 }: Pick<View, 'scene' | 'camera' | 'hasAir' | 'lighting'>): number {
-  const ptPerMs = (Math.abs(scene.timeRate) * 2 * Math.PI * camera.focalPt) / MS_PER_SIDEREAL_DAY;
-  const driftMs = VISIBLE_SHIFT_PT / ptPerMs;
+  const driftMs = turningMsFor(VISIBLE_SHIFT_PT, camera.focalPt) / Math.abs(scene.timeRate);
   const twinkling = scene.twinkle && hasAir && lighting.day < 0.5;
   const restMs = twinkling ? Math.min(driftMs, TWINKLE_REST_MS) : driftMs;
   // At the real rate the view counts as idle, whatever the zoom.

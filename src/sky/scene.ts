@@ -56,6 +56,8 @@ export type SkyPalette = Record<
 export interface Scene {
   widthPt: number;
   heightPt: number;
+  /** Pixels per point. */
+  pixelRatio: number;
   utcMs: number;
   /** Simulated milliseconds per real one. */
   timeRate: number;

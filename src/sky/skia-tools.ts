@@ -1,5 +1,6 @@
 import type {
   BlendMode,
+  ClipOp,
   FilterMode,
   MipmapMode,
   PaintStyle,
@@ -16,10 +17,11 @@ import type { SkiaApi } from './view';
 // Skia's enum values. Importing the enums would load the native binding, which this layer avoids.
 export const BLEND_SOURCE = 1 as BlendMode.Src;
 export const BLEND_ADD = 12 as BlendMode.Plus;
+export const CLIP_INTERSECT = 1 as ClipOp.Intersect;
 export const FILTER_LINEAR = 1 as FilterMode.Linear;
 export const MIPMAP_NONE = 0 as MipmapMode.None;
 export const MIPMAP_LINEAR = 2 as MipmapMode.Linear;
-export const STROKE = 1 as PaintStyle.Stroke;
+const STROKE = 1 as PaintStyle.Stroke;
 export const TILE_CLAMP = 0 as TileMode.Clamp;
 export const TILE_REPEAT = 1 as TileMode.Repeat;
 export const TRIANGLES = 0 as VertexMode.Triangles;

@@ -5,7 +5,8 @@ import type { AssetReader } from '@/catalog/asset-reader';
 import { FILTER_LINEAR, MIPMAP_LINEAR, MIPMAP_NONE, TILE_CLAMP, TILE_REPEAT } from './skia-tools';
 import type { SkiaApi } from './view';
 
-const MAX_BYTES = 44e6;
+/** More than any one view needs, or pictures would evict each other without end. */
+const MAX_BYTES = 64e6;
 
 interface Texture {
   shader: SkShader;
@@ -23,7 +24,7 @@ export class Textures {
   private readonly loaded = new Map<string, Texture>();
   private readonly faulty = new Set<string>();
   private uses = 0;
-  private bytes = 0;
+  bytes = 0;
   loading = false;
 
   constructor(

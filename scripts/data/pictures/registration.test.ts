@@ -3,16 +3,11 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { addScaled, normalize, separationDeg, vectorFromRaDec } from '@/astro/vector';
-import { cellContaining, cellIndex } from '@/catalog/cube-grid';
+import { cellContaining, cellIndex, eqjFromFacePoint } from '@/catalog/cube-grid';
 import { DEEP_SKY_PICTURES } from '@/catalog/pictures';
 import { StarCatalog } from '@/catalog/star-catalog';
-import {
-  lensCamera,
-  levelViewFromEnu,
-  project,
-  projectHomogeneous,
-  screenFromUnitSquare,
-} from '@/sky/camera';
+import { lensCamera, levelViewFromEnu, project, projectHomogeneous } from '@/sky/camera';
+import { screenFromRect } from '@/sky/corners';
 
 import { ASSETS_DIR, diskReader } from '../../disk-reader';
 
@@ -30,7 +25,7 @@ async function starsRound(places) {
     let step = steps.next();
     for (; !step.done; step = steps.next()) await step.value;
     for (let i = 0; i < step.value.count; i++)
-      stars.push([...step.value.eqj.subarray(3 * i, 3 * i + 3)]);
+      stars.push(eqjFromFacePoint(cell.face, step.value.a[i], step.value.b[i]));
   }
   return stars;
 }
@@ -51,7 +46,10 @@ test.each([8, 13, 20, 31, 33, 42, 45])(
       viewport,
       1000,
     );
-    const m = screenFromUnitSquare(...cornersEqj.map((eqj) => projectHomogeneous(camera, eqj)));
+    const m = screenFromRect(
+      { aMin: 0, aMax: 1, bMin: 0, bMax: 1 },
+      cornersEqj.map((eqj) => projectHomogeneous(camera, eqj)).map(([x, y, w]) => ({ x, y, w })),
+    );
     const places = (
       await starsRound([...cornersEqj, normalize(addScaled(cornersEqj[0], cornersEqj[2], 1))])
     )

@@ -1,6 +1,5 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,7 +9,7 @@ import { useSkyObject } from '@/stores/catalog.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useViewStore } from '@/stores/view.store';
 
-import { showPicture } from './show-picture';
+import { PictureView } from './PictureView';
 import { skyGestures } from './sky-gestures';
 import { SkySession } from './sky-session';
 import { useSkyStatus } from './sky-status';
@@ -47,7 +46,6 @@ export const SkyCanvas = (): ReactElement => {
   const reducedMotion = useReducedMotion();
   const session = useMemo(() => new SkySession(reducedMotion), [reducedMotion]);
   const gestures = useMemo(() => skyGestures(session), [session]);
-  const pictureView = useRef<SkiaPictureView>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const systemFontScale = useFontScale();
   const fontScale = useSettingsStore((settings) =>
@@ -60,11 +58,6 @@ export const SkyCanvas = (): ReactElement => {
     () => session.setProps({ widthPt: width, heightPt: height, fontScale, target, selected }),
     [session, width, height, fontScale, target, selected],
   );
-  useEffect(
-    () =>
-      session.start((picture) => pictureView.current && showPicture(pictureView.current, picture)),
-    [session],
-  );
 
   return (
     <GestureDetector gesture={gestures}>
@@ -74,7 +67,7 @@ export const SkyCanvas = (): ReactElement => {
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         {...wheelZoomProps(session)}
       >
-        <SkiaPictureView ref={pictureView} style={StyleSheet.absoluteFill} />
+        <PictureView session={session} />
         <SkyDescription />
       </View>
     </GestureDetector>

@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 import { NIGHT_SKY_PALETTE, SKY_PALETTE } from '@/components/sky-palette';
 import { rectBeside, rectUnder } from '@/sky/rects';
 import type { Scene } from '@/sky/scene';
@@ -29,6 +31,7 @@ export function readScene(props: SceneProps, reducedMotion: boolean): Scene {
   return {
     widthPt,
     heightPt,
+    pixelRatio: PixelRatio.get(),
     fontScale: props.fontScale,
     target: props.target,
     selected: props.selected,

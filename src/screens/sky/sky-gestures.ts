@@ -2,7 +2,7 @@ import type { ComposedGesture } from 'react-native-gesture-handler';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { eqjFromApparentEnu } from '@/astro/apparent';
-import { altAzFromEnu, raDecFromVector, wrapDeg } from '@/astro/vector';
+import { altAzFromEnu, raDecFromVector, shortestTurnDeg } from '@/astro/vector';
 import { openObject } from '@/components/navigation';
 import { unproject } from '@/sky/camera';
 import type { ScreenPoint } from '@/sky/scene';
@@ -20,10 +20,7 @@ function drag({ renderer, loop }: SkySession, from: ScreenPoint, to: ScreenPoint
   if (scene.arViewFromEnu) {
     const grabbed = altAzFromEnu(unproject(camera, from));
     const dropped = altAzFromEnu(unproject(camera, to));
-    nudgeAlignment(
-      wrapDeg(grabbed.azDeg - dropped.azDeg + 180) - 180,
-      grabbed.altDeg - dropped.altDeg,
-    );
+    nudgeAlignment(shortestTurnDeg(grabbed.azDeg - dropped.azDeg), grabbed.altDeg - dropped.altDeg);
   } else {
     renderer.navigator.drag(camera, from, to);
   }

@@ -13,9 +13,10 @@ import { useViewStore } from '@/stores/view.store';
 
 import type { SceneProps } from './read-scene';
 import { readScene, SCENE_STORES } from './read-scene';
-import { feelArrival, publishStatus } from './sky-status';
+import { feelArrival, StatusPublisher } from './sky-status';
 
-const STATUS_DELAY_MS = 300;
+type ShowPicture = (picture: SkPicture, scene: Scene) => void;
+
 const FIT_MARGIN = 1.15;
 
 const DISPLAY_CLOCK: FrameClock = {
@@ -37,12 +38,12 @@ export class SkySession {
     onLoaded: this.loop.wake,
     onFault: reportFileFault,
   });
+  private readonly status = new StatusPublisher(this.renderer);
   private readonly recorder = Skia.PictureRecorder();
   private props: SceneProps | null = null;
-  private show: ((picture: SkPicture) => void) | null = null;
+  private show: ShowPicture | null = null;
   private picture: SkPicture | null = null;
   private obeyed: { request: ViewRequest | null; fitPt: number } = { request: null, fitPt: 0 };
-  private statusPending = false;
 
   constructor(readonly reducedMotion: boolean) {}
 
@@ -52,7 +53,7 @@ export class SkySession {
   }
 
   /** Runs until the returned function is called. */
-  start(show: (picture: SkPicture) => void): () => void {
+  start(show: ShowPicture): () => void {
     this.show = show;
     const refresh = (): void => {
       this.loop.setPaused(
@@ -85,18 +86,12 @@ export class SkySession {
     });
     const goodForMs = this.renderer.draw(canvas, scene, stepMs);
     const picture = this.recorder.finishRecordingAsPicture();
-    this.show(picture);
+    this.show(picture, scene);
     this.picture?.dispose(); // The view holds its own reference while it draws.
     this.picture = picture;
 
     feelArrival(this.renderer);
-    if (!this.statusPending) {
-      this.statusPending = true;
-      setTimeout(() => {
-        this.statusPending = false;
-        publishStatus(this.renderer);
-      }, STATUS_DELAY_MS);
-    }
+    this.status.noteFrame();
     return goodForMs;
   }
 
@@ -107,6 +102,7 @@ export class SkySession {
     const refit = fitPt !== this.obeyed.fitPt && this.renderer.navigator.moving;
     if (!request || (request === this.obeyed.request && !refit)) return;
     this.obeyed = { request, fitPt };
+    this.status.noteUnrest();
     const fovDeg = request.fitDiameterDeg
       ? (request.fitDiameterDeg * FIT_MARGIN * Math.max(widthPt, heightPt)) / fitPt
       : request.fovDeg;

@@ -8,6 +8,8 @@ import { useViewStore } from '@/stores/view.store';
 /** The target must be left by this much before another arrival counts. */
 const DEPARTURE_DEG = 3;
 
+const STATUS_DELAY_MS = 300;
+
 /** The picture in words, for screen readers. */
 export const useSkyStatus = create(() => ({
   description: 'Sky view',
@@ -26,7 +28,7 @@ export function feelArrival({ view, pointers }: SkyRenderer): void {
   awaitedTargetId = null;
 }
 
-export function publishStatus(renderer: SkyRenderer): void {
+function publishStatus(renderer: SkyRenderer): void {
   const { view, settled } = renderer;
   if (!view) return;
   const { altDeg, azDeg } = altAzFromEnu(view.camera.viewFromEnu[2]);
@@ -48,4 +50,28 @@ export function publishStatus(renderer: SkyRenderer): void {
   if (identifiedId !== known) useViewStore.setState({ identifiedId });
   if (moved && !renderer.navigator.moving)
     useViewStore.setState({ restingCenter: { raDeg, decDeg } });
+}
+
+/** Tells the stores what is drawn, a few times a second, and not at all while a finger moves it. */
+export class StatusPublisher {
+  private pending = false;
+
+  constructor(private readonly renderer: SkyRenderer) {}
+
+  noteUnrest(): void {
+    if (useSkyStatus.getState().settled) useSkyStatus.setState({ settled: false });
+  }
+
+  noteFrame(): void {
+    if (this.pending) return;
+    this.pending = true;
+    const { navigator } = this.renderer;
+    const { handMoves } = navigator;
+    setTimeout(() => {
+      this.pending = false;
+      if (navigator.handMoves === handMoves) return publishStatus(this.renderer);
+      this.noteUnrest();
+      this.noteFrame();
+    }, STATUS_DELAY_MS);
+  }
 }

@@ -1,6 +1,5 @@
 import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
 
-import { bodyAt } from '@/astro/bodies';
 import { GALACTIC_FROM_EQJ } from '@/astro/frames';
 import { compose, transpose } from '@/astro/vector';
 
@@ -81,6 +80,7 @@ half4 main(float2 at) {
   return half4(half3(color), half(1 - through));
 }`;
 
+const EQJ_FROM_GALACTIC = transpose(GALACTIC_FROM_EQJ);
 const SEE_THROUGH_OPACITY = 0.55;
 
 /** The Milky Way, the atmosphere and the ground, in one pass that dims what is beneath and adds. */
@@ -119,17 +119,21 @@ export class Air {
       (milkyWay !== null && this.milkyWayOpacity < 1);
 
     // SkSL reads matrices by column, so rows given here are its transpose.
-    const enuFromGalactic = compose(frame.enuFromEqj, transpose(GALACTIC_FROM_EQJ));
+    const enuFromGalactic = compose(frame.enuFromEqj, EQJ_FROM_GALACTIC);
     const paint = this.shader.with(
       [
-        ...camera.viewFromEnu.flat(),
-        ...enuFromGalactic.flat(),
+        ...camera.viewFromEnu[0],
+        ...camera.viewFromEnu[1],
+        ...camera.viewFromEnu[2],
+        ...enuFromGalactic[0],
+        ...enuFromGalactic[1],
+        ...enuFromGalactic[2],
         camera.center.x,
         camera.center.y,
         camera.focalPt,
         camera.bend,
-        ...bodyAt('sun', frame).apparentEnu,
-        ...bodyAt('moon', frame).apparentEnu,
+        ...view.bodies.sun.apparentEnu,
+        ...view.bodies.moon.apparentEnu,
         lighting.day,
         lighting.twilight,
         lighting.afterglow,

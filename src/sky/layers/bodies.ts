@@ -1,7 +1,6 @@
 import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
 
 import type { BodyState } from '@/astro/bodies';
-import { bodyAt } from '@/astro/bodies';
 import type { BodyId } from '@/astro/locus';
 import { BODY_IDS } from '@/astro/locus';
 import { earthShadowAt, moonFixedFromEqj } from '@/astro/moon';
@@ -19,6 +18,8 @@ import {
 } from '@/astro/vector';
 
 import { isOnScreen, project } from '../camera';
+import type { PlacedPatch } from '../placement';
+import { screenPointOfLocus } from '../placement';
 import { squareAround } from '../rects';
 import type { Rgb, ScreenPoint } from '../scene';
 import { BLEND_ADD, ShaderPaint } from '../skia-tools';
@@ -102,6 +103,7 @@ export interface DrawnBody {
   state: BodyState;
 }
 
+/** Sun, Moon and planets. They go through the stars' patches, so that conjunctions are right. */
 export class Bodies {
   drawn: DrawnBody[] = [];
   private readonly planet: ShaderPaint;
@@ -119,38 +121,38 @@ export class Bodies {
     this.plainGrey = skia.Shader.MakeColor(Float32Array.of(0.65, 0.65, 0.65, 1));
   }
 
-  draw(canvas: SkCanvas, view: View): void {
+  draw(canvas: SkCanvas, view: View, placed: PlacedPatch[]): void {
     this.drawn = [];
-    const { camera, frame, lighting } = view;
+    const { camera, frame, lighting, bodies } = view;
+    const { sun, moon } = bodies;
     const night = Number(view.scene.nightMode);
     for (const id of BODY_IDS) {
       const tint = PLANET_TINTS[id];
       if (!tint) continue;
-      const state = bodyAt(id, frame);
-      const point = project(camera, state.apparentEnu);
+      const state = bodies[id];
       const excessMag = (view.fadeOutMag - state.vmag) * view.contrast;
-      if (!point || !isOnScreen(camera, point, 40) || excessMag < 0.3) continue;
+      const exact = excessMag > 0.3 && project(camera, state.apparentEnu);
+      if (!exact || !isOnScreen(camera, exact, 40)) continue;
+      const point = screenPointOfLocus(view, placed, id)!;
       const paint = this.planet.with([point.x, point.y, excessMag, ...tint, night]);
       canvas.drawRect(squareAround(point, starReachPt(excessMag)), paint);
       this.drawn.push({ id, point, radiusPt: starRadiusPt(excessMag), state });
     }
 
-    const sun = bodyAt('sun', frame);
-    const moon = bodyAt('moon', frame);
     // Enlarged discs would overlap when the true ones do not, so near an eclipse they shrink back.
     const gapRad = Math.acos(Math.min(1, dot(sun.apparentEqj, moon.apparentEqj)));
     const enlargement = Math.max(
       1,
       Math.min(MIN_DISC_RADIUS_PT / camera.focalPt, gapRad / 2.3) / MEAN_DISC_RADIUS_RAD,
     );
-    this.drawDisc(canvas, view, 'sun', sun, enlargement, (_, edge) => {
+    this.drawDisc(canvas, view, placed, 'sun', sun, enlargement, (_, edge) => {
       const tint = [1, 0.96 - 0.25 * lighting.afterglow, 0.85 - 0.5 * lighting.afterglow];
       canvas.drawRect(
         squareAround(ORIGIN, 4),
         this.sun.with([edge, lighting.totality, ...tint, night]),
       );
     });
-    this.drawDisc(canvas, view, 'moon', moon, enlargement, (discFromEqj, edge) => {
+    this.drawDisc(canvas, view, placed, 'moon', moon, enlargement, (discFromEqj, edge) => {
       const fixedFromEqj = moonFixedFromEqj(frame);
       let shadow = NO_SHADOW;
       if (moon.illuminatedFraction > 0.99) {
@@ -183,21 +185,24 @@ export class Bodies {
   /** Sets the canvas to a disc's own units, flattened by refraction, and has `paint` fill it. */
   private drawDisc(
     canvas: SkCanvas,
-    { camera, frame }: View,
+    view: View,
+    placed: PlacedPatch[],
     id: BodyId,
     state: BodyState,
     enlargement: number,
     paint: (discFromEqj: Mat3, edge: number) => void,
   ): void {
     const radiusRad = state.radiusDeg * RAD_PER_DEG;
-    const point = project(camera, state.apparentEnu);
-    if (!point || !isOnScreen(camera, point, 4 * radiusRad * enlargement * camera.focalPt)) return;
+    const { camera, frame } = view;
+    const exact = project(camera, state.apparentEnu);
+    if (!exact || !isOnScreen(camera, exact, 4 * radiusRad * enlargement * camera.focalPt)) return;
+    const point = screenPointOfLocus(view, placed, id)!;
     const rightEnu = normalize(cross(state.airlessEnu, camera.viewFromEnu[1]));
     const upEnu = cross(rightEnu, state.airlessEnu);
     const [right, up] = [rightEnu, upEnu].map((axis) => {
       const limbEnu = normalize(addScaled(state.airlessEnu, axis, radiusRad));
-      const limb = project(camera, frame.site ? refractEnu(limbEnu) : limbEnu) ?? point;
-      return { x: (limb.x - point.x) * enlargement, y: (limb.y - point.y) * enlargement };
+      const limb = project(camera, frame.site ? refractEnu(limbEnu) : limbEnu) ?? exact;
+      return { x: (limb.x - exact.x) * enlargement, y: (limb.y - exact.y) * enlargement };
     }) as [ScreenPoint, ScreenPoint];
     const radiusPt = Math.hypot(right.x, right.y);
     canvas.save();

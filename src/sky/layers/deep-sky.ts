@@ -1,17 +1,13 @@
-import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
-import {
-  addScaled,
-  dot,
-  normalize,
-  RAD_PER_DEG,
-  separationDeg,
-  vectorFromRaDec,
-} from '@/astro/vector';
+import { addScaled, dot, normalize, vectorFromRaDec } from '@/astro/vector';
+import type { DeepSkyPicture } from '@/catalog/pictures';
 import { DEEP_SKY_PICTURES } from '@/catalog/pictures';
 
-import { screenFromCorners } from '../patches';
+import type { Corners } from '../corners';
+import { cornerAt, projectCorners, screenFromRect } from '../corners';
 import { fadeToward, ramp } from '../ramp';
+import { rectOf } from '../rects';
 import { BLEND_ADD, ShaderPaint } from '../skia-tools';
 import { NIGHT_SKSL } from '../star-look';
 import type { Textures } from '../textures';
@@ -24,18 +20,28 @@ uniform float night;
 ${NIGHT_SKSL}
 half4 main(float2 at) { return half4(half3(forEyes(picture.eval(at).rgb * strength, night)), 0); }`;
 
-const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
+const UNIT_BOUNDS = { aMin: 0, aMax: 1, bMin: 0, bMax: 1 };
+/** A picture fades in as its radius grows from the first to the second. */
+const SHOWN_RADIUS_PT = [10, 45] as const;
+/** It is loaded when it is this much short of showing, by zoom or by pan. */
+const LOAD_AHEAD = 1.3;
+
+function pictureOnSky({ path, corners: places }: DeepSkyPicture) {
+  const corners = places.map(({ raDeg, decDeg }) =>
+    cornerAt(vectorFromRaDec(raDeg, decDeg)),
+  ) as unknown as Corners;
+  const centerEqj = normalize(addScaled(corners[0].eqj, corners[2].eqj, 1));
+  const radiusRad = Math.acos(dot(centerEqj, corners[0].eqj));
+  return { path, corners, centerEqj, radiusRad, opacity: 1 };
+}
 
 /** Photographs and illustrations of the Messier objects, laid on the stars as zoom enlarges them. */
 export class DeepSkyPictures {
   busy = false;
   private readonly shader: ShaderPaint;
-  private readonly pictures = DEEP_SKY_PICTURES.map(({ path, corners }) => {
-    const cornersEqj = corners.map(({ raDeg, decDeg }) => vectorFromRaDec(raDeg, decDeg));
-    const centerEqj = normalize(addScaled(cornersEqj[0]!, cornersEqj[2]!, 1));
-    const radiusRad = separationDeg(centerEqj, cornersEqj[0]!) * RAD_PER_DEG;
-    return { path, cornersEqj, centerEqj, radiusRad, opacity: 0 };
-  });
+  private readonly pictures = DEEP_SKY_PICTURES.map(pictureOnSky).sort(
+    (a, b) => b.radiusRad - a.radiusRad,
+  );
 
   constructor(
     skia: SkiaApi,
@@ -48,25 +54,25 @@ export class DeepSkyPictures {
     this.busy = false;
     const skyShare = ramp(view.lighting.lostMag, 3.2, 0.5);
     if (skyShare === 0 || view.scene.lensFocalPt !== null) return;
-    for (const picture of this.pictures) {
-      const share = ramp(picture.radiusRad * view.camera.focalPt, 10, 45);
-      if (share === 0) continue;
-      if (
-        dot(picture.centerEqj, view.centerEqj) < Math.cos(1.1 * view.radiusRad + picture.radiusRad)
-      )
+    const { focalPt } = view.camera;
+    for (let i = 0; i < this.pictures.length; i++) {
+      const picture = this.pictures[i]!;
+      const { centerEqj, radiusRad, corners } = picture;
+      if (radiusRad * focalPt * LOAD_AHEAD < SHOWN_RADIUS_PT[0]) return;
+      if (dot(centerEqj, view.centerEqj) < Math.cos(LOAD_AHEAD * view.radiusRad + radiusRad))
         continue;
-      const matrix = screenFromCorners(view, picture.cornersEqj);
-      const texture = matrix && this.textures.get(picture.path, 'flat');
+      const texture = this.textures.get(picture.path, 'flat');
+      const share = ramp(radiusRad * focalPt, ...SHOWN_RADIUS_PT);
+      if (share === 0 || !projectCorners(view, corners)) continue;
+      // Only a picture that comes too late fades in.
+      picture.opacity = texture ? fadeToward(picture.opacity, 1, view.stepMs) : 0;
       if (!texture) continue;
-      picture.opacity = fadeToward(picture.opacity, 1, view.stepMs);
       if (picture.opacity < 1) this.busy = true;
-      const paint: SkPaint = this.shader.with(
-        [share * skyShare * picture.opacity, Number(view.scene.nightMode)],
-        [texture],
-      );
+      const strength = share * skyShare * picture.opacity;
+      const paint = this.shader.with([strength, Number(view.scene.nightMode)], [texture]);
       canvas.save();
-      canvas.concat(matrix);
-      canvas.drawRect(UNIT_SQUARE, paint);
+      canvas.concat(screenFromRect(UNIT_BOUNDS, corners));
+      canvas.drawRect(rectOf(UNIT_BOUNDS), paint);
       canvas.restore();
     }
   }

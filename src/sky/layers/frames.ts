@@ -1,99 +1,102 @@
-import type { PointMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
-import { apparentEnuFromEqj } from '@/astro/apparent';
-import type { Vec3 } from '@/astro/vector';
-import { addScaled, clamp, dot, normalize, RAD_PER_DEG, separationDeg } from '@/astro/vector';
+import { addScaled, dot, normalize } from '@/astro/vector';
 
-import { isOnScreen, project } from '../camera';
+import { isOnScreen } from '../camera';
+import { screenPointThrough } from '../corners';
 import type { Lettering } from '../lettering';
-import type { Framing, ScreenPoint } from '../scene';
-import { colorOf, strokePaint } from '../skia-tools';
+import { scaledSizePt } from '../lettering';
+import { FRAMING_SKSL, FramingMeshes } from '../meshes/framing-meshes';
+import type { PlacedPatch } from '../placement';
+import { drawOnFaces, screenPointOf } from '../placement';
+import { overlaps, squareAround } from '../rects';
+import type { Framing, ScreenPoint, ScreenRect } from '../scene';
+import { BLEND_SOURCE, colorOf, ShaderPaint, strokePaint } from '../skia-tools';
 import type { SkiaApi, View } from '../view';
+import type { DrawnSky } from './star-field';
 
-const LINE_PAIRS = 1 as PointMode.Lines;
-/** Great circles curve at wide fields, so longer edges are drawn in steps. */
-const MAX_STEP_DEG = 4;
-const MIN_NUMBERED_PANEL_PT = 30;
+/** Numbers shrink with their panels, down to the least size. */
+const NUMBER_SIZE_PT = { full: 12, least: 7 };
+const NUMBER_SHARE_OF_PITCH = 0.6;
+const PLATE_RADIUS_PER_SIZE = 0.75;
+const CROSS_ARM_PT = 6;
 
-/** Camera frames and mosaic panels, with their numbers, centre and top. */
+/** 0 when there is no room for numbers. */
+function numberSizePt({ scene, camera }: View, pitchRad: number): number {
+  const roomPt = Math.floor(NUMBER_SHARE_OF_PITCH * pitchRad * camera.focalPt);
+  return roomPt < NUMBER_SIZE_PT.least
+    ? 0
+    : Math.min(scaledSizePt(NUMBER_SIZE_PT.full, scene), roomPt);
+}
+
+/** Camera frames and mosaic panels, with their numbers, centre and top, on the stars' patches. */
 export class Frames {
+  private readonly shader: ShaderPaint;
   private readonly paint: SkPaint;
+  private meshes: FramingMeshes | null = null;
 
   constructor(
-    skia: SkiaApi,
+    private readonly skia: SkiaApi,
     private readonly lettering: Lettering,
   ) {
+    this.shader = new ShaderPaint(skia, FRAMING_SKSL);
     this.paint = strokePaint(skia, 1.2);
   }
 
-  draw(canvas: SkCanvas, view: View, { panels, centerEqj, upEqj }: Framing): void {
-    const { scene, camera, frame } = view;
-    const place = (eqj: Vec3): ScreenPoint | null =>
-      project(camera, apparentEnuFromEqj(frame, eqj));
-    const pairs: ScreenPoint[] = [];
-    const join = (from: ScreenPoint | null, to: ScreenPoint | null): void => {
-      if (from && to) pairs.push(from, to);
-    };
-    const first = panels[0]!.cornersEqj;
-    const edgesDeg = [separationDeg(first[0], first[1]), separationDeg(first[1], first[2])];
-    const steps = clamp(
-      Math.ceil(Math.max(...edgesDeg) / MAX_STEP_DEG),
-      1,
-      panels.length > 9 ? 6 : 32,
-    );
-    const numbered =
-      panels.length > 1 &&
-      Math.min(...edgesDeg) * RAD_PER_DEG * camera.focalPt > MIN_NUMBERED_PANEL_PT;
-    let topEqj = first[0];
-
-    panels.forEach(({ cornersEqj, centerEqj: panelCenterEqj }, index) => {
-      let last = place(cornersEqj[3]);
-      for (let side = 0; side < 4; side++) {
-        const fromEqj = cornersEqj[(side + 3) % 4]!;
-        const toEqj = cornersEqj[side]!;
-        for (let step = 1; step <= steps; step++) {
-          const next = place(
-            step === steps ? toEqj : normalize(addScaled(fromEqj, toEqj, step / (steps - step))),
-          );
-          join(last, next);
-          last = next;
-        }
+  /** Returns the rectangles that labels must leave free. */
+  draw(canvas: SkCanvas, view: View, { placed, cut }: DrawnSky, framing: Framing): ScreenRect[] {
+    const { scene, camera } = view;
+    if (!this.meshes?.serves(framing, cut)) {
+      this.meshes?.dispose();
+      this.meshes = new FramingMeshes(this.skia, framing, cut);
+    }
+    const { meshes } = this;
+    const sizePt = numberSizePt(view, meshes.pitchRad);
+    const zoom = camera.focalPt / cut.focalPt;
+    const paint = this.shader.with([...scene.palette.marker, zoom, PLATE_RADIUS_PER_SIZE * sizePt]);
+    const words: { text: string; middle: ScreenPoint }[] = [];
+    const covered = placed.filter(({ patch }) => meshes.pieceIn(patch).vertices);
+    drawOnFaces(canvas, covered, (index) => {
+      const { patch, screenFromFace } = covered[index]!;
+      const { vertices, numbers } = meshes.pieceIn(patch);
+      canvas.drawVertices(vertices!, BLEND_SOURCE, paint);
+      for (const { text, a, b } of sizePt > 0 ? numbers : []) {
+        const middle = screenPointThrough(screenFromFace, a, b);
+        if (isOnScreen(camera, middle, sizePt)) words.push({ text, middle });
       }
-      if (dot(cornersEqj[0], upEqj) > dot(topEqj, upEqj)) topEqj = cornersEqj[0];
-      const point = numbered ? place(panelCenterEqj) : null;
-      const box =
-        point && isOnScreen(camera, point) && this.lettering.measure(`${index + 1}`, 12, scene);
-      if (!box) return;
-      const { width, height } = box;
-      this.lettering.write(
-        canvas,
-        box,
-        { x: point.x - width / 2, y: point.y - height / 2, width, height },
-        scene.palette.marker,
-        1,
-        view,
-      );
     });
+    this.lettering.writeMany(canvas, view, words, sizePt, scene.palette.marker);
+    const numberRects = words.map(({ middle }) => squareAround(middle, 0.4 * sizePt));
+    this.drawCenterAndTop(canvas, view, placed, framing, numberRects);
+    return numberRects;
+  }
 
-    const center = place(centerEqj);
-    if (center && !numbered) {
-      join({ x: center.x - 6, y: center.y }, { x: center.x + 6, y: center.y });
-      join({ x: center.x, y: center.y - 6 }, { x: center.x, y: center.y + 6 });
+  private drawCenterAndTop(
+    canvas: SkCanvas,
+    view: View,
+    placed: PlacedPatch[],
+    { panels, centerEqj, upEqj }: Framing,
+    numberRects: ScreenRect[],
+  ): void {
+    const center = screenPointOf(view, placed, centerEqj);
+    if (!center) return;
+    const { paint } = this;
+    paint.setColor(colorOf(view.scene.palette.marker, 0.9));
+    const cross = squareAround(center, CROSS_ARM_PT);
+    if (!numberRects.some((rect) => overlaps(rect, cross))) {
+      canvas.drawLine(cross.x, center.y, cross.x + cross.width, center.y, paint);
+      canvas.drawLine(center.x, cross.y, center.x, cross.y + cross.height, paint);
     }
     // A roof over the middle of the top edge.
-    const top = place(
-      normalize(addScaled(centerEqj, upEqj, dot(topEqj, upEqj) / dot(topEqj, centerEqj))),
-    );
-    if (center && top) {
-      const reach = Math.hypot(top.x - center.x, top.y - center.y) / 7 || 1;
-      const x = (top.x - center.x) / reach;
-      const y = (top.y - center.y) / reach;
-      const peak = { x: top.x + 1.4 * x, y: top.y + 1.4 * y };
-      join({ x: top.x + y, y: top.y - x }, peak);
-      join({ x: top.x - y, y: top.y + x }, peak);
+    const topLeftEqj = panels[0]!.cornersEqj[0];
+    const rise = dot(topLeftEqj, upEqj) / dot(topLeftEqj, centerEqj);
+    const top = screenPointOf(view, placed, normalize(addScaled(centerEqj, upEqj, rise)));
+    if (!top) return;
+    const reach = Math.hypot(top.x - center.x, top.y - center.y) / 7 || 1;
+    const x = (top.x - center.x) / reach;
+    const y = (top.y - center.y) / reach;
+    for (const side of [-1, 1]) {
+      canvas.drawLine(top.x + side * y, top.y - side * x, top.x + 1.4 * x, top.y + 1.4 * y, paint);
     }
-    if (pairs.length === 0) return;
-    this.paint.setColor(colorOf(scene.palette.marker, 0.9));
-    canvas.drawPoints(LINE_PAIRS, pairs, this.paint);
   }
 }

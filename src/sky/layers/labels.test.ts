@@ -5,12 +5,11 @@ import { SKY_PALETTE } from '@/components/sky-palette';
 import { overlaps } from '../rects';
 import { Labels } from './labels';
 
-const skia = { Paint: () => ({ setStyle() {}, setStrokeWidth() {} }) };
 const lettering = {
-  measure: (text, sizePt, { fontScale }) => ({
+  measure: (text, sizePt) => ({
     text,
-    width: 0.6 * sizePt * fontScale * text.length,
-    height: 1.2 * sizePt * fontScale,
+    width: 0.6 * sizePt * text.length,
+    height: 1.2 * sizePt,
   }),
   write() {},
 };
@@ -36,7 +35,7 @@ test('labels never overlap each other or the controls, also while the view zooms
   );
   fc.assert(
     fc.property(points, fc.constantFrom(1, 2), (offsets, fontScale) => {
-      const labels = new Labels(skia, lettering);
+      const labels = new Labels(lettering);
       for (let scale = 1; scale > 0.4; scale -= 0.05) {
         const marks = offsets.map(([x, y], i) => markAt(`${i}`, 195 + x * scale, 422 + y * scale));
         labels.draw(null, viewAt(fontScale), marks, [RAIL]);
@@ -48,7 +47,7 @@ test('labels never overlap each other or the controls, also while the view zooms
 });
 
 test('the brighter object wins, and the loser fades where it stands', () => {
-  const labels = new Labels(skia, lettering);
+  const labels = new Labels(lettering);
   const shownAfter = (frames, gapPt) => {
     for (let i = 0; i < frames; i++)
       labels.draw(
@@ -62,4 +61,12 @@ test('the brighter object wins, and the loser fades where it stands', () => {
   expect(shownAfter(30, 40)).toEqual(['bright', 'faint']);
   expect(shownAfter(10, 16)).toEqual(['bright', 'faint']);
   expect(shownAfter(10, 16)).toEqual(['bright']);
+});
+
+test('a name at the edge slides in, so that it is whole', () => {
+  const labels = new Labels(lettering);
+  labels.draw(null, viewAt(1), [markAt('left', 2, 300), markAt('right', 388, 300)], []);
+  const [left, right] = labels.shown.map(({ rect }) => rect);
+  expect(left.x).toBeGreaterThan(0);
+  expect(right.x + right.width).toBeLessThan(390);
 });

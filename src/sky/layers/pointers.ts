@@ -1,18 +1,20 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
-import { apparentEnuOf, movedEqj } from '@/astro/apparent';
+import { apparentEnuOf } from '@/astro/apparent';
 import { clamp } from '@/astro/vector';
 import type { SkyObject } from '@/catalog/sky-object';
 
-import { isOnScreen, project } from '../camera';
+import { isOnScreen } from '../camera';
 import { arrowToward } from '../guidance';
 import type { Lettering } from '../lettering';
+import { scaledSizePt } from '../lettering';
+import type { PlacedPatch } from '../placement';
+import { screenPointOfLocus } from '../placement';
 import { squareAround } from '../rects';
 import type { ScreenRect } from '../scene';
 import { colorOf, strokePaint } from '../skia-tools';
 import type { SkiaApi, View } from '../view';
 import type { DrawnBody } from './bodies';
-import type { StarField } from './star-field';
 
 const DIRECTIONS = [
   [1, 0],
@@ -32,22 +34,21 @@ export class Pointers {
   constructor(
     skia: SkiaApi,
     private readonly lettering: Lettering,
-    private readonly stars: StarField,
   ) {
     this.thin = strokePaint(skia, 1.3);
     this.bold = strokePaint(skia, 3.5);
   }
 
   /** Returns the rectangles that labels must leave free. */
-  draw(canvas: SkCanvas, view: View, bodies: DrawnBody[]): ScreenRect[] {
+  draw(canvas: SkCanvas, view: View, placed: PlacedPatch[], bodies: DrawnBody[]): ScreenRect[] {
     const { scene } = view;
     this.caption = null;
     if (!scene.selected && !scene.target) return [];
     this.thin.setColor(colorOf(scene.palette.marker, 0.9));
-    if (scene.selected) this.ring(canvas, view, scene.selected, bodies);
+    if (scene.selected) this.ring(canvas, view, scene.selected, placed, bodies);
     if (!scene.target) return [];
     if (scene.target.id !== scene.selected?.id && !scene.framing)
-      this.ring(canvas, view, scene.target, bodies);
+      this.ring(canvas, view, scene.target, placed, bodies);
 
     const targetEnu = apparentEnuOf(scene.target.locus, view.frame);
     const arrow = scene.framing ? null : arrowToward(view.camera, targetEnu, scene.obstacles);
@@ -75,7 +76,7 @@ export class Pointers {
 
     const below = scene.site && targetEnu[2] < 0 ? ', below horizon' : '';
     this.caption = `${scene.target.name} ${arrow.distanceDeg.toFixed(arrow.distanceDeg < 3 ? 1 : 0)}°${below}`;
-    const box = this.lettering.measure(this.caption, 13, scene);
+    const box = this.lettering.measure(this.caption, scaledSizePt(13, scene));
     if (!box) return [];
     const { width, height } = box;
     const rect = {
@@ -84,7 +85,7 @@ export class Pointers {
       width,
       height,
     };
-    this.lettering.write(canvas, box, rect, scene.palette.marker, 1, view);
+    this.lettering.write(canvas, view, box, rect, scene.palette.marker, 1);
     return [rect, squareAround({ x: tip.x - 12 * heading.x, y: tip.y - 12 * heading.y }, 12)];
   }
 
@@ -92,13 +93,11 @@ export class Pointers {
     canvas: SkCanvas,
     view: View,
     { id, kind, locus }: SkyObject,
+    placed: PlacedPatch[],
     bodies: DrawnBody[],
   ): void {
     if (kind === 'constellation') return; // Its figure lights up instead.
-    const point =
-      typeof locus === 'string'
-        ? project(view.camera, apparentEnuOf(locus, view.frame))
-        : this.stars.screenPointOf(view, movedEqj(locus, view.frame.yearsSinceJ2000));
+    const point = screenPointOfLocus(view, placed, locus);
     if (!point || !isOnScreen(view.camera, point)) return;
     const innerPt = 9 + (bodies.find((body) => body.id === id)?.radiusPt ?? 3);
     for (const [x, y] of DIRECTIONS) {

@@ -1,0 +1,4 @@
+export const SYMBOL_RADIUS_PT = 4.5;
+
+/** Tuned: a Messier object is marked as it gets from this to that much above the fade-out. */
+export const MESSIER_FADE_MAG = [0.6, 1.2] as const;
