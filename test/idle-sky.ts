@@ -12,6 +12,9 @@ import type { SkiaApi } from '@/sky/view';
 export const SCREEN = { widthPt: 390, heightPt: 844, center: { x: 195, y: 422 } };
 export const FRAME_MS = 1000 / 60;
 
+/** Stars this near the fade-out have about a tenth of their light. */
+const UNSEEN_MAG = 0.2;
+
 const IDLE_CALLS = `Paint Font Matrix Make MakeColor MakeFreeTypeFaceFromData makeShaderWithChildren
   scale dispose setShader setColor setAlphaf setAntiAlias setBlendMode setStyle setStrokeWidth save
   restore concat clipRect drawColor drawPaint drawVertices drawRect drawRRect drawLine drawTextBlob
@@ -59,7 +62,7 @@ export class IdleSky {
   /** Meshes and textures that were made and not disposed. */
   liveObjects = 0;
   /** Of stars and pictures. */
-  skyBytesRead = 0;
+  private skyBytesRead = 0;
   private readonly pathsByFile = new WeakMap<Uint8Array, string>();
 
   constructor(
@@ -89,12 +92,9 @@ export class IdleSky {
 
   /** Whether a part of the last frame lacked its faintest stars. */
   get lags(): boolean {
-    const { meshes, cut } = this.renderer.sky!;
-    return meshes.some((mesh) => mesh?.cut.level !== cut.level);
-  }
-
-  get showsStars(): boolean {
-    return this.renderer.sky!.meshes.some((mesh) => mesh?.stars.count);
+    const { meshes } = this.renderer.sky!;
+    const { fadeOutMag } = this.renderer.view!;
+    return meshes.some((mesh) => !mesh || mesh.cut.depthMag < fadeOutMag - UNSEEN_MAG);
   }
 
   draw(): number {
@@ -105,6 +105,15 @@ export class IdleSky {
   async frame(): Promise<void> {
     this.draw();
     await new Promise((resolve) => setTimeout(resolve));
+  }
+
+  /** Draws until stars show, and returns what that took. */
+  async untilStars(): Promise<{ frames: number; skyBytes: number }> {
+    for (let frames = 1; ; frames++) {
+      const skyBytes = this.skyBytesRead;
+      await this.frame();
+      if (this.renderer.sky!.meshes.some((mesh) => mesh?.stars.count)) return { frames, skyBytes };
+    }
   }
 
   async settle(): Promise<void> {

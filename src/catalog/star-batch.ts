@@ -104,7 +104,8 @@ function moveStars(
     if (cellFromTile) [a, b, out] = rotate(cellFromTile, [a, b, out]);
 
     // Behind the cell's face no value lies between the bounds, since they are then reversed.
-    if (a < aMin * out || a >= aMax * out || b < bMin * out || b >= bMax * out) continue;
+    const outside = a < aMin * out || a >= aMax * out || b < bMin * out || b >= bMax * out;
+    if (outside && !search.byFiledPlace) continue;
     const index = batch.count++;
     batch.a[index] = a / out;
     batch.b[index] = b / out;

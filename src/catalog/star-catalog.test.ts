@@ -26,8 +26,9 @@ async function starsIn(
   limitMag: number,
   years = 0,
   from = catalog,
+  slackRad = 0,
 ): Promise<StarBatch> {
-  const task = from.inCell(cell, limitMag, years);
+  const task = from.inCell(cell, limitMag, years, slackRad);
   for (;;) {
     const step = task.next();
     if (step.done) return step.value;
@@ -40,9 +41,15 @@ const wholeSky = (level: number): Cell[] =>
     ? [0, 1, 2, 3, 4, 5].map((face) => ({ face, level, column: 0, row: 0 }))
     : wholeSky(level - 1).flatMap(childCells);
 
-async function countOver(cells: Cell[], limitMag: number, years: number): Promise<number> {
+async function countOver(
+  cells: Cell[],
+  limitMag: number,
+  years: number,
+  slackRad = 0,
+): Promise<number> {
   let count = 0;
-  for (const cell of cells) count += (await starsIn(cell, limitMag, years)).count;
+  for (const cell of cells)
+    count += (await starsIn(cell, limitMag, years, catalog, slackRad)).count;
   return count;
 }
 
@@ -82,6 +89,7 @@ describe('stars in a cell', () => {
     const count = await countOver(wholeSky(0), 8.5, 0);
     expect(await countOver(wholeSky(2), 8.5, years)).toBe(count);
     expect(await countOver(wholeSky(4), 8.5, years)).toBe(count);
+    expect(await countOver(wholeSky(4), 8.5, years, 0.001)).toBe(count);
   });
 
   it('are those of its four children', async () => {

@@ -70,15 +70,17 @@ export class StarCatalog {
   }
 
   /**
-   * Every star within the limit whose moved place is in the cell. It yields `undefined` between
-   * short slices of work, and a promise, which never rejects, when it must wait for a read.
+   * Every star within the limit whose moved place is in the cell, give or take `slackRad`. With one
+   * slack, each star is in exactly one cell of a level. It yields `undefined` between short slices
+   * of work, and a promise, which never rejects, when it must wait for a read.
    */
   *inCell(
     cell: Cell,
     limitMag: number,
     yearsSinceJ2000: number,
+    slackRad = 0,
   ): Generator<Promise<unknown> | undefined, StarBatch> {
-    const searches = tileSearches(cell, limitMag, yearsSinceJ2000);
+    const searches = tileSearches(cell, limitMag, yearsSinceJ2000, slackRad);
     const tiles: Int32Array[] = [];
     const reads: Promise<unknown>[] = [];
     searches.forEach((search, i) => {

@@ -10,11 +10,14 @@ import { lastMagCode, stepRad, STEPS_PER_TILE } from './star-record';
 /** The part of a tile that may hold stars which have moved into a cell. */
 export interface TileSearch extends RecordBox {
   tile: TileId;
+  /** The box is the cell itself, and its stars count as the cell's wherever they have moved. */
+  byFiledPlace: boolean;
 }
 
 /** Angles from a face's centre, along its a and b axes. */
 interface FaceBox {
   face: number;
+  isCell: boolean;
   aMinRad: number;
   aMaxRad: number;
   bMinRad: number;
@@ -32,13 +35,15 @@ function boxesNear(cell: Cell, reachRad: number): FaceBox[] {
   const padRad = reachRad / Math.cos(Math.min(HALF_FACE_RAD + reachRad, Math.PI / 2));
   const own: FaceBox = {
     face: cell.face,
+    isCell: reachRad === 0,
     aMinRad: aRad - padRad,
     aMaxRad: aRad + sideRad + padRad,
     bMinRad: bRad - padRad,
     bMaxRad: bRad + sideRad + padRad,
   };
   const boxes = [own];
-  if (Math.max(-own.aMinRad, own.aMaxRad, -own.bMinRad, own.bMaxRad) < HALF_FACE_RAD) return boxes;
+  const farthestRad = Math.max(-own.aMinRad, own.aMaxRad, -own.bMinRad, own.bMaxRad);
+  if (own.isCell || farthestRad < HALF_FACE_RAD) return boxes;
 
   // For the other faces a circle round the cell stands in for it.
   const center = eqjFromFacePoint(
@@ -59,6 +64,7 @@ function boxesNear(cell: Cell, reachRad: number): FaceBox[] {
     const bHalfRad = halfWidthRad(Math.hypot(b, depth));
     boxes.push({
       face,
+      isCell: false,
       aMinRad: Math.atan2(a, depth) - aHalfRad,
       aMaxRad: Math.atan2(a, depth) + aHalfRad,
       bMinRad: Math.atan2(b, depth) - bHalfRad,
@@ -90,6 +96,7 @@ function addSearches(box: FaceBox, layerIndex: number, limitMag: number, out: Ti
       const tile = tileIdOf(layerIndex, { face: box.face, level, column, row });
       out.push({
         tile,
+        byFiledPlace: box.isCell,
         uMin: uMin - u,
         uMax: uMax - u,
         vMin: vMin - v,
@@ -100,11 +107,22 @@ function addSearches(box: FaceBox, layerIndex: number, limitMag: number, out: Ti
   }
 }
 
-/** Stars are filed by their places in 2000, so the search widens with time and a layer's speed. */
-export function tileSearches(cell: Cell, limitMag: number, yearsSinceJ2000: number): TileSearch[] {
-  const radPerMasPerYr = Math.abs(yearsSinceJ2000) * RAD_PER_MAS;
-  const slowBoxes = boxesNear(cell, Math.SQRT2 * SLOW_MAS_PER_YR * radPerMasPerYr);
-  const swiftBoxes = boxesNear(cell, FASTEST_MAS_PER_YR * radPerMasPerYr);
+/**
+ * Stars are filed by their places in 2000, so the search widens with time and a layer's speed. A
+ * layer that has moved less than `slackRad` is not searched beyond the cell, which spares most reads.
+ */
+export function tileSearches(
+  cell: Cell,
+  limitMag: number,
+  yearsSinceJ2000: number,
+  slackRad: number,
+): TileSearch[] {
+  const boxesAt = (masPerYr: number): FaceBox[] => {
+    const reachRad = masPerYr * Math.abs(yearsSinceJ2000) * RAD_PER_MAS;
+    return boxesNear(cell, reachRad > slackRad ? reachRad : 0);
+  };
+  const slowBoxes = boxesAt(Math.SQRT2 * SLOW_MAS_PER_YR);
+  const swiftBoxes = boxesAt(FASTEST_MAS_PER_YR);
   const searches: TileSearch[] = [];
   STAR_LAYERS.forEach((layer, layerIndex) => {
     if (lastMagCode(layer, limitMag) < 1) return;

@@ -24,7 +24,7 @@ function placedView(fovDeg, altDeg, azDeg, changes = {}) {
     1.3 * view.radiusRad,
     splitterFor(view, levelAt(fovDeg)),
   );
-  return { view, placed: placePatches(view, near, false) };
+  return { view, ...placePatches(view, near, false) };
 }
 
 /** How far from its true place the star under a screen point is drawn. */

@@ -39,24 +39,27 @@ const mayBeInView = (view: View, centerEqj: Vec3, radiusRad: number): boolean =>
   dot(centerEqj, view.centerEqj) > Math.cos(VIEW_REACH * view.radiusRad + radiusRad);
 
 /**
- * Those of the patches that are on screen, each with its matrix. In a perspective view most of a
+ * Those of the patches that are on screen: in the order given, and in that of drawing, with their
+ * matrices. In a perspective view most of a
  * face shares one, and Skia joins meshes that follow each other under one matrix into one draw.
  */
 export function placePatches(
   view: View,
   nearestFirst: Patch[],
   groundHides: boolean,
-): PlacedPatch[] {
+): { inView: Patch[]; placed: PlacedPatch[] } {
   const zenithEqj = view.frame.enuFromEqj[2];
   const mayShare = view.camera.bend === 0;
   const sharers: PlacedPatch[][] = [[], [], [], [], [], []];
   const loners: PlacedPatch[] = [];
+  const inView: Patch[] = [];
   for (let i = 0; i < nearestFirst.length; i++) {
     const patch = nearestFirst[i]!;
     const { centerEqj, radiusRad } = patch;
     if (!mayBeInView(view, centerEqj, radiusRad)) continue;
     if (groundHides && dot(zenithEqj, centerEqj) < -radiusRad - MAX_REFRACTION_RAD) continue;
     if (!projectCorners(view, patch.corners)) continue;
+    inView.push(patch);
     const onFace = sharers[patch.cell.face]!;
     const shared = onFace[0]?.screenFromFace;
     if (mayShare && shared && fits(shared, patch)) onFace.push({ patch, screenFromFace: shared });
@@ -65,7 +68,7 @@ export function placePatches(
       (shared ? loners : onFace).push({ patch, screenFromFace });
     }
   }
-  return loners.concat(...sharers);
+  return { inView, placed: loners.concat(...sharers) };
 }
 
 /** Calls `draw` for each patch, with the canvas set to its face's coordinates. */

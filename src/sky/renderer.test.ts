@@ -24,9 +24,7 @@ describe('loading', () => {
   test.each([85, 8])('the first stars at %d° show before 1 MB is read', async (fovDeg) => {
     const sky = new IdleSky(diskReader, sceneWith({}));
     sky.renderer.navigator.go({ locus: locusOf('M29'), fovDeg, instant: true });
-    do await sky.frame();
-    while (!sky.showsStars);
-    expect(sky.skyBytesRead).toBeLessThan(1e6);
+    expect((await sky.untilStars()).skyBytes).toBeLessThan(1e6);
   });
 
   test.each([120, 70])('once at rest, a turn right round at %d° builds nothing', async (fovDeg) => {

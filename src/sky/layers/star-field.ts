@@ -8,7 +8,7 @@ import type { MeshCut } from '../meshes/mesh-cut';
 import { MeshSupply } from '../meshes/mesh-supply';
 import type { PatchMesh } from '../meshes/patch-mesh';
 import { SPRITE_SKSL } from '../meshes/sprite-shader';
-import { levelAt, WIDEST_LEVEL } from '../patches';
+import { levelAt, WIDEST_LEVEL, widestFovDegOf } from '../patches';
 import type { PlacedPatch } from '../placement';
 import { drawOnFaces, placePatches } from '../placement';
 import { fadeToward, ramp } from '../ramp';
@@ -16,6 +16,7 @@ import { rectOf } from '../rects';
 import { BLEND_ADD, BLEND_SOURCE, CLIP_INTERSECT, ShaderPaint } from '../skia-tools';
 import type { SkiaApi, View } from '../view';
 
+const WAITING_ZOOM = 1.3;
 const TWINKLE_DEPTH = 0.3;
 /** The stars that a deeper level adds come in at this pace. */
 const MS_PER_MAG = 40;
@@ -96,17 +97,21 @@ export class StarField {
 
   /** Builds toward the level that suits the field, and places the level that can be shown. */
   private place(view: View, groundHides: boolean): PlacedPatch[] {
-    const placeLevel = (level: number): PlacedPatch[] =>
+    const placeLevel = (level: number): ReturnType<typeof placePatches> =>
       placePatches(view, this.supply.patchesAround(view, level), groundHides);
     const wantedLevel = levelAt(view.camera.fovDeg);
-    const wanted = placeLevel(wantedLevel);
-    const inView = wanted.map(({ patch }) => patch);
+    const { inView, placed } = placeLevel(wantedLevel);
     this.busy = this.supply.build(view, wantedLevel, inView);
-    // Both levels give the same picture where they meet, so a deeper one waits for a whole view.
-    if (wantedLevel <= this.level || inView.every((patch) => this.cache.get(patch, wantedLevel))) {
+    // Standing in costs a clip for each patch, so a deeper level first has a while to become whole.
+    const overdue = view.camera.fovDeg < widestFovDegOf(this.level + 1) / WAITING_ZOOM;
+    if (
+      wantedLevel <= this.level ||
+      overdue ||
+      inView.every((patch) => this.cache.get(patch, wantedLevel))
+    ) {
       this.level = wantedLevel;
     }
-    return this.level === wantedLevel ? wanted : placeLevel(this.level);
+    return this.level === wantedLevel ? placed : placeLevel(this.level).placed;
   }
 
   private uniforms(view: View, cut: MeshCut, lit: LitFigure): number[] {

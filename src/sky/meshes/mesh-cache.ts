@@ -13,6 +13,8 @@ const MAX_BYTES = 16e6;
 const TRIMMED_SHARE = 0.1;
 /** Several at once, so that their reads overlap. */
 const MAX_JOBS = 8;
+/** What is read must be checked, before the next frame. */
+const STEPS_PER_READ = 2;
 
 const keyOf = (patch: Patch, level: number): number => patch.key * 16 + level;
 
@@ -84,7 +86,7 @@ export class MeshCache {
     return allGood;
   }
 
-  /** Returns how many steps it took. It takes fewer than allowed for want of jobs or of files. */
+  /** Returns how many steps it took. It may take fewer than allowed for want of jobs or of files. */
   work(allowedSteps: number): number {
     let taken = 0;
     for (const [key, job] of this.jobs) {
@@ -96,6 +98,7 @@ export class MeshCache {
           break;
         }
         if (step.value) {
+          taken += STEPS_PER_READ;
           job.reading = true;
           void step.value.then(() => {
             job.reading = false;

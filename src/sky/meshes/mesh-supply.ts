@@ -90,7 +90,7 @@ export class MeshSupply {
     while (this.cache.building) {
       const taken = this.cache.work(left);
       if (taken === 0) return false; // A finished read wakes the loop.
-      if ((left -= taken) === 0) return true;
+      if ((left -= taken) <= 0) return true;
       this.want(view, level, inView, heading);
     }
     // One frame more, to see whether the view has come to rest.

@@ -13,15 +13,28 @@ import type { Stroke } from './strokes';
 import { clipStroke } from './strokes';
 
 const ROOT_3 = Math.sqrt(3);
+const SPRITE_HALF_BASE = ROOT_3 * SPRITE_RADIUS;
 const BYTES_PER_VERTEX = 16;
+
+interface PointBuffer {
+  places: ScreenPoint[];
+  codes: ScreenPoint[];
+}
+
+/** A star that has strayed just off its face counts as on the edge. */
+const sectorAt = (place: number): number =>
+  place < 1 ? ((place + 1) * SECTORS) >> 1 : SECTORS - 1;
+
+/** Skia takes each point as an object and copies it, so the objects are used again. */
+const spareBuffers: PointBuffer[] = [];
 
 /**
  * Collects the triangles of one patch, in its face's coordinates. At (a, b) a sprite's u axis
  * follows the line of equal b, and its v axis is square to that on the sky.
  */
 export class MeshWriter {
-  private readonly places: ScreenPoint[] = [];
-  private readonly codes: ScreenPoint[] = [];
+  private readonly buffer = spareBuffers.pop() ?? { places: [], codes: [] };
+  private count = 0;
 
   constructor(
     private readonly patch: Patch,
@@ -29,7 +42,7 @@ export class MeshWriter {
   ) {}
 
   get bytes(): number {
-    return this.places.length * BYTES_PER_VERTEX;
+    return this.count * BYTES_PER_VERTEX;
   }
 
   /** The triangle round a circle on the sky. Linear offsets keep its middle on (a, b). */
@@ -40,19 +53,12 @@ export class MeshWriter {
     const ua = ROOT_3 * Math.sqrt(lengthSquared) * stretch;
     const va = a * b * stretch;
     const vb = acrossSquared * stretch;
-    this.places.push(
-      { x: a + 2 * va, y: b + 2 * vb },
-      { x: a - va - ua, y: b - vb },
-      { x: a - va + ua, y: b - vb },
-    );
-    const row = this.patch.cell.face * SECTORS + (((b + 1) * SECTORS) >> 1);
+    const row = this.patch.cell.face * SECTORS + sectorAt(b);
     const x = code + 0.5;
-    const y = row * SECTORS + (((a + 1) * SECTORS) >> 1) + 0.5;
-    this.codes.push(
-      { x, y: y + 2 * SPRITE_RADIUS },
-      { x: x - ROOT_3 * SPRITE_RADIUS, y: y - SPRITE_RADIUS },
-      { x: x + ROOT_3 * SPRITE_RADIUS, y: y - SPRITE_RADIUS },
-    );
+    const y = row * SECTORS + sectorAt(a) + 0.5;
+    this.addVertex(a + 2 * va, b + 2 * vb, x, y + 2 * SPRITE_RADIUS);
+    this.addVertex(a - va - ua, b - vb, x - SPRITE_HALF_BASE, y - SPRITE_RADIUS);
+    this.addVertex(a - va + ua, b - vb, x + SPRITE_HALF_BASE, y - SPRITE_RADIUS);
   }
 
   /** The angle from u toward v of a direction along the sky at (a, b). */
@@ -65,22 +71,48 @@ export class MeshWriter {
   addStroke(stroke: Stroke): void {
     const ends = clipStroke(this.patch, stroke);
     if (!ends) return;
-    const { places, codes, focalPt } = this;
+    const { focalPt } = this;
     const sideways = normalize(cross(stroke.fromEqj, stroke.toEqj));
-    const first = places.length;
     for (let end = 0; end < 2; end++) {
       const x = -1 - separationDeg(stroke.fromEqj, ends[end]!) * RAD_PER_DEG * focalPt;
       for (let side = -1; side <= 1; side += 2) {
         const edgeEqj = addScaled(ends[end]!, sideways, (side * LINE_HALF_WIDTH_PT) / focalPt);
-        places.push(facePointOf(this.patch.cell.face, edgeEqj));
-        codes.push({ x, y: stroke.code + 0.5 + side * SPRITE_RADIUS });
+        const place = facePointOf(this.patch.cell.face, edgeEqj);
+        this.addVertex(place.x, place.y, x, stroke.code + 0.5 + side * SPRITE_RADIUS);
       }
     }
-    places.push(places[first + 1]!, places[first + 2]!);
-    codes.push(codes[first + 1]!, codes[first + 2]!);
+    // The second triangle is the fourth corner and the two before it.
+    const { places, codes } = this.buffer;
+    for (let added = 0, at = this.count - 3; added < 2; added++, at++) {
+      this.addVertex(places[at]!.x, places[at]!.y, codes[at]!.x, codes[at]!.y);
+    }
   }
 
+  /** Nothing may be added after this. */
   finish(skia: SkiaApi): SkVertices | null {
-    return this.places.length > 0 ? skia.MakeVertices(TRIANGLES, this.places, this.codes) : null;
+    const { buffer, count } = this;
+    spareBuffers.push(buffer);
+    if (count === 0) return null;
+    return skia.MakeVertices(
+      TRIANGLES,
+      buffer.places.slice(0, count),
+      buffer.codes.slice(0, count),
+    );
+  }
+
+  private addVertex(a: number, b: number, codeX: number, codeY: number): void {
+    const { places, codes } = this.buffer;
+    const index = this.count++;
+    if (index === places.length) {
+      places.push({ x: a, y: b });
+      codes.push({ x: codeX, y: codeY });
+      return;
+    }
+    const place = places[index]!;
+    const code = codes[index]!;
+    place.x = a;
+    place.y = b;
+    code.x = codeX;
+    code.y = codeY;
   }
 }

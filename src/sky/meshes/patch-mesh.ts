@@ -27,6 +27,8 @@ export interface PatchMesh {
 /** A step is about 0.15 ms of Hermes on a desktop. */
 const STARS_PER_STEP = 100;
 const STROKES_PER_STEP = 20;
+/** A star may stray this far from the patch that draws it. */
+const SLACK_PT = 6;
 const VISIBLE_SHIFT_PT = 0.15;
 /** What the engines spend on a mesh beside its vertices and stars. */
 const MESH_OVERHEAD_BYTES = 2000;
@@ -60,7 +62,7 @@ export function* buildPatchMesh(
   cut: MeshCut,
   epochYears: number,
 ): Generator<Promise<unknown> | undefined, PatchMesh> {
-  const stars = yield* catalog.inCell(patch.cell, cut.depthMag, epochYears);
+  const stars = yield* catalog.inCell(patch.cell, cut.depthMag, epochYears, SLACK_PT / cut.focalPt);
   const writer = new MeshWriter(patch, cut.focalPt);
   for (let first = 0; first < stars.count; first += STARS_PER_STEP) {
     yield;
