@@ -27,14 +27,17 @@ const ON_FACE_SKSL = FACE_FROM_EQJ.map(
   (axes, face) => `if (face < ${face + 0.5}) return eqj * float3x3(${axes.flat().join(', ')});`,
 ).join('\n  ');
 
-// Uniforms are packed in fours, since each one is a call to the driver at every draw.
+// The uniforms are one array, since each uniform is a call to the driver at every draw.
 export const SPRITE_SKSL = `
-uniform float4 forward;    // J2000 direction, bend
-uniform float4 zenith;     // J2000 direction, night
-uniform float4 look;       // fade-out magnitude, contrast, lit constellation, how lit
-uniform float4 cut;        // the first two as the mesh was cut, the zoom since, points per arcminute
-uniform float4 twinkle;    // depth, phase, sines of the lowest and highest altitude in view
-uniform float4 inks[3];    // figures, boundaries, symbols
+uniform float4 given[8];
+float4 forward() { return given[0]; }  // J2000 direction, bend
+float4 zenith() { return given[1]; }   // J2000 direction, night
+float4 look() { return given[2]; }     // fade-out magnitude, contrast, lit constellation, how lit
+float4 cut() { return given[3]; }      // the first two as the mesh was cut, the zoom since, points per arcminute
+float4 twinkle() { return given[4]; }  // depth, phase, sines of the lowest and highest altitude in view
+float3 figureInk() { return given[5].rgb * given[5].a; }
+float3 boundaryInk() { return given[6].rgb * given[6].a; }
+float3 symbolInk() { return given[7].rgb * given[7].a; }
 ${STAR_LOOK_SKSL}
 ${NIGHT_SKSL}
 ${LINE_INK_SKSL}
@@ -53,12 +56,12 @@ float3 tintOf(float code) {
 float3 line(float2 at) {
   float figure = floor(at.y / 32);
   float magCode = floor(at.y) - figure * 32;
-  float glow = abs(figure - look.z) < 0.5 ? look.w : 0;
-  float ink = inkAt(linePt(at, cut.z));
-  if (magCode > ${BOUNDARY_CODE} - 0.5) return inks[1].rgb * inks[1].a * glow * ink;
-  float gapPt = 3 + 1.3 * starRadius((look.x - (${MIN_MAG} + magCode / ${LINE_STEPS_PER_MAG})) * look.y);
-  ink *= smoothstep(gapPt, gapPt + 3, (-1 - at.x) * cut.z);
-  return inks[0].rgb * inks[0].a * (1 + 0.8 * glow) * ink;
+  float glow = abs(figure - look().z) < 0.5 ? look().w : 0;
+  float ink = inkAt(linePt(at, cut().z));
+  if (magCode > ${BOUNDARY_CODE} - 0.5) return boundaryInk() * glow * ink;
+  float gapPt = 3 + 1.3 * starRadius((look().x - (${MIN_MAG} + magCode / ${LINE_STEPS_PER_MAG})) * look().y);
+  ink *= smoothstep(gapPt, gapPt + 3, (-1 - at.x) * cut().z);
+  return figureInk() * (1 + 0.8 * glow) * ink;
 }
 
 // A circle, a crossed circle, a ringed dot, a square or an oval. It gives way to the picture.
@@ -66,8 +69,8 @@ float3 symbol(float code, float2 pt) {
   float shape = floor(code / 1024);
   float size = floor(code / 64) - shape * 16;
   float mag = (code - (shape * 16 + size) * 64) / ${SYMBOL_STEPS_PER_MAG};
-  float shown = smoothstep(${MESSIER_FADE_MAG.join(', ')}, look.x - mag);
-  shown *= 1 - smoothstep(9, 20, exp2(size / 2 - 1) * cut.w);
+  float shown = smoothstep(${MESSIER_FADE_MAG.join(', ')}, look().x - mag);
+  shown *= 1 - smoothstep(9, 20, exp2(size / 2 - 1) * cut().w);
   float r = ${SYMBOL_RADIUS_PT};
   float off = abs(length(pt) - r);
   if (shape > ${SYMBOL_SHAPES.galaxy} - 0.5) {
@@ -78,7 +81,7 @@ float3 symbol(float code, float2 pt) {
   } else if (shape > ${SYMBOL_SHAPES.nebula} - 0.5) off = max(abs(pt.x), abs(pt.y)) - 0.9 * r;
   else if (shape > ${SYMBOL_SHAPES.planetary} - 0.5) off = min(off, abs(length(pt) - r / 3));
   else if (shape > ${SYMBOL_SHAPES.globular} - 0.5 && length(pt) < r) off = min(off, min(abs(pt.x), abs(pt.y)));
-  return inks[2].rgb * inks[2].a * shown * inkAt(1.15 * off);
+  return symbolInk() * shown * inkAt(1.15 * off);
 }
 
 half4 main(float2 at) {
@@ -88,7 +91,7 @@ half4 main(float2 at) {
   bool isStar = code.x < ${FIRST_SYMBOL_CODE};
   float magCode = floor(code.x / 16);
   float mag = ${MIN_MAG} + magCode / ${STAR_STEPS_PER_MAG};
-  float excess = (look.x - mag) * look.y;
+  float excess = (look().x - mag) * look().y;
   if ((isStar && excess <= 0) || dot(offset, offset) > 1) return half4(0);
 
   float face = floor(code.y / ${SECTORS * SECTORS});
@@ -96,21 +99,21 @@ half4 main(float2 at) {
   float2 sector = (float2(code.y - row * ${SECTORS}, row - face * ${SECTORS}) + 0.5) / ${SECTORS / 2} - 1;
   float3 toward = normalize(float3(sector, 1));
   float3 v = normalize(float3(0, 1, -sector.y));
-  float3 ahead = onFace(forward.xyz, face);
-  float bend = forward.w;
+  float3 ahead = onFace(forward().xyz, face);
+  float bend = forward().w;
   float cosOff = max(dot(toward, ahead), 0.2);
   float2 radial = normalize(float2(dot(cross(v, toward), ahead), dot(v, ahead)) + 1e-6);
   offset += radial * dot(offset, radial) * ((1 + bend * cosOff) / (bend + cosOff) - 1);
-  float enlargement = cut.z * (1 + bend) / (bend + cosOff);
+  float enlargement = cut().z * (1 + bend) / (bend + cosOff);
   if (!isStar) {
     return half4(half3(symbol(code.x - ${FIRST_SYMBOL_CODE}, offset * ${SYMBOL_REACH_PT} * enlargement)), 0);
   }
-  float spritePt = starReach((cut.x - mag) * cut.y) * enlargement;
+  float spritePt = starReach((cut().x - mag) * cut().y) * enlargement;
   float3 light = starLight(length(offset) * spritePt, min(spritePt, starReach(excess)), excess, tintOf(code.x - magCode * 16));
 
-  float low = 1 - clamp(dot(toward, onFace(zenith.xyz, face)), twinkle.z, twinkle.w);
+  float low = 1 - clamp(dot(toward, onFace(zenith().xyz, face)), twinkle().z, twinkle().w);
   float seed = fract(code.x * 0.618) * 40 + fract(code.y * 0.377) * 25;
-  float flicker = 0.6 * sin(twinkle.y * 9 + seed) + 0.4 * sin(twinkle.y * 23 + seed * 1.7);
-  light *= 1 + twinkle.x * (0.2 + 0.8 * low * low) * flicker;
-  return half4(half3(forEyes(light, zenith.w)), 0);
+  float flicker = 0.6 * sin(twinkle().y * 9 + seed) + 0.4 * sin(twinkle().y * 23 + seed * 1.7);
+  light *= 1 + twinkle().x * (0.2 + 0.8 * low * low) * flicker;
+  return half4(half3(forEyes(light, zenith().w)), 0);
 }`;
