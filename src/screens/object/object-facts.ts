@@ -9,6 +9,7 @@ import {
   formatMagnitude,
   formatRa,
 } from '@/astro/format-angle';
+import { rounded } from '@/astro/format-number';
 import type { SkyFrame } from '@/astro/frames';
 import { isUp } from '@/astro/rise-set';
 import { type AltAz, type RaDec, vectorFromRaDec } from '@/astro/vector';
@@ -35,7 +36,7 @@ type CoordinateUnit = Settings['coordinateUnit'];
 
 /** So that 359.999° reads 0.00°, not 360.00°. */
 const formatTurn = (deg: number, digits: number): string =>
-  formatDegrees(Number(deg.toFixed(digits)) % 360, digits);
+  formatDegrees(rounded(deg, digits) % 360, digits);
 
 const raDecText = ({ raDeg, decDeg }: RaDec, unit: CoordinateUnit): string =>
   unit === 'decimal'
