@@ -40,6 +40,16 @@ test.each([60, 120])('a moving view draws 60 frames a second on a %d Hz display'
   expect(framesPerSecond(hz, 0)).toBe(60);
 });
 
+test.each([75, 90, 144, 165])('and at most 60, but nearly so, on a %d Hz display', (hz) => {
+  const rate = Math.round(framesPerSecond(hz, 0));
+  expect(rate).toBeLessThanOrEqual(60);
+  expect(rate).toBeGreaterThan(55);
+});
+
+test('a display a little over 60 Hz loses no frame', () => {
+  expect(framesPerSecond(60.3, 0)).toBe(60.3);
+});
+
 test.each([60, 90, 120])('twinkle alone stays under 30 frames a second at %d Hz', (hz) => {
   const rate = framesPerSecond(hz, stillRestMs(70, true));
   expect(rate).toBeLessThanOrEqual(30);

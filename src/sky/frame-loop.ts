@@ -5,8 +5,11 @@ export interface FrameClock {
   after(delayMs: number, callback: () => void): () => void;
 }
 
-/** Just under a sixtieth of a second, so that faster displays skip frames. */
+const FRAME_PERIOD_MS = 1000 / 60;
+/** A little under the period, so that only faster displays skip frames. */
 const MIN_FRAME_GAP_MS = 13;
+/** Under 1, so that the pace locks to a display that is near 60 or 120 Hz instead of beating with it. */
+const LATENESS_MADE_UP = 0.9;
 /** After a rest or a stall, animations resume rather than jump. */
 const MAX_STEP_MS = { moving: 300, rested: 60 };
 
@@ -17,6 +20,8 @@ export class FrameLoop {
   private paused = false;
   private state: keyof typeof MAX_STEP_MS = 'rested';
   private lastFrameMs = -Infinity;
+  /** The next frame may come this much sooner, which gives 60 a second at 90 and 144 Hz too. */
+  private lateMs = 0;
 
   constructor(
     private readonly clock: FrameClock,
@@ -42,7 +47,10 @@ export class FrameLoop {
     this.frameRequested = false;
     const nowMs = this.clock.nowMs();
     const gapMs = nowMs - this.lastFrameMs;
-    if (gapMs < MIN_FRAME_GAP_MS) return this.wake();
+    const waitedMs = gapMs + this.lateMs;
+    if (waitedMs < MIN_FRAME_GAP_MS) return this.wake();
+    this.lateMs =
+      waitedMs < 2 * MIN_FRAME_GAP_MS ? LATENESS_MADE_UP * (waitedMs - FRAME_PERIOD_MS) : 0;
     this.lastFrameMs = nowMs;
     const goodForMs = this.draw(Math.min(gapMs, MAX_STEP_MS[this.state]));
     this.state = goodForMs > 0 ? 'rested' : 'moving';
