@@ -18,7 +18,7 @@ const UNSEEN_MAG = 0.2;
 const IDLE_CALLS = `Paint Font Matrix Make MakeColor MakeFreeTypeFaceFromData makeShaderWithChildren
   scale dispose setShader setColor setAlphaf setAntiAlias setBlendMode setStyle setStrokeWidth save
   restore concat clipRect drawColor drawPaint drawVertices drawRect drawRRect drawLine drawTextBlob
-  MakeFromText setLinearMetrics drawGlyphs`;
+  MakeFromText setLinearMetrics drawGlyphs PictureRecorder beginRecording finishRecordingAsPicture`;
 
 const SIZES_PX = new Map<string, [number, number]>([
   ['pictures/milky_way.webp', [3072, 1536]],
@@ -134,7 +134,7 @@ export class IdleSky {
     idle.MakeVertices = counted;
     idle.getGlyphIDs = (text: string) => new Array<number>(text.length).fill(0);
     idle.getGlyphWidths = (glyphs: number[]) => glyphs.map(() => 7);
-    idle.fromBytes = (file: Uint8Array) => SIZES_PX.get(this.pathsByFile.get(file)!);
+    idle.fromBytes = (file: Uint8Array) => SIZES_PX.get(this.pathsByFile.get(file)!) ?? [1, 1];
     idle.MakeImageFromEncoded = ([width, height]: [number, number]) => ({
       width: () => width,
       height: () => height,

@@ -40,8 +40,8 @@ const mayBeInView = (view: View, centerEqj: Vec3, radiusRad: number): boolean =>
 
 /**
  * Those of the patches that are on screen: in the order given, and in that of drawing, with their
- * matrices. In a perspective view most of a
- * face shares one, and Skia joins meshes that follow each other under one matrix into one draw.
+ * matrices. In a perspective view most of a face shares one, and Skia joins meshes that follow each
+ * other under one matrix into one draw.
  */
 export function placePatches(
   view: View,

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
 import type { Site } from '@/astro/site';
-import { type AltAz, clamp, length, type Mat3, RAD_PER_DEG, shortestTurnDeg } from '@/astro/vector';
+import { type AltAz, clamp, type Mat3, shortestTurnDeg } from '@/astro/vector';
 import { CompassWarning } from '@/attitude/compass-warning';
 import { geomagneticFieldAt } from '@/attitude/geomagnetic';
 import { viewFromEnuOf } from '@/attitude/pose';
-import { type Quaternion, rotationBetween } from '@/attitude/quaternion';
+import type { Quaternion } from '@/attitude/quaternion';
 import { PoseSmoother } from '@/attitude/smoothing';
 import { device } from '@/services/device.service';
 import type { CameraPermission } from '@/services/device/device';
@@ -32,8 +32,6 @@ const NO_ALIGNMENT: AltAz = { altDeg: 0, azDeg: 0 };
 const MAX_ALIGNMENT_ALT_DEG = 20;
 /** Sensors get this long to speak before they count as absent. */
 const SENSOR_GRACE_MS = 1500;
-/** A turn below this is under a point on the screen at the narrowest field. */
-const SMALLEST_TURN_RAD = 0.001 * RAD_PER_DEG;
 /** Focal length over the 4:3 picture's long side, for the usual 26 mm-equivalent main lens. */
 const FOCAL_LENGTH_PER_LONG_SIDE = 26 / 34.61;
 
@@ -125,14 +123,8 @@ export function followSensors(site: Site): () => void {
       firstS = tS;
       clearTimeout(silence);
     }
-    const quaternion = smoother.next(tS, reading.quaternion);
-    if (
-      held?.screenRotationDeg !== screenRotationDeg ||
-      length(rotationBetween(held.quaternion, quaternion)) > SMALLEST_TURN_RAD
-    ) {
-      held = { quaternion, screenRotationDeg };
-      publishPose();
-    }
+    held = { quaternion: smoother.next(tS, reading.quaternion), screenRotationDeg };
+    publishPose();
 
     if ((tS - firstS) * 1000 < SENSOR_GRACE_MS) report(true, null);
     else if (!reading.hasCompass) report(true, 'no-compass');

@@ -6,8 +6,9 @@ import { bundledFiles } from '@/services/bundled-files.service';
 import type { FrameClock } from '@/sky/frame-loop';
 import { FrameLoop } from '@/sky/frame-loop';
 import { SkyRenderer } from '@/sky/renderer';
+import { turnShows } from '@/sky/rest-time';
 import type { Scene, ViewRequest } from '@/sky/scene';
-import { subscribeArPose } from '@/stores/ar.store';
+import { arPose, subscribeArPose } from '@/stores/ar.store';
 import { reportFileFault, starCatalog } from '@/stores/catalog.store';
 import { useViewStore } from '@/stores/view.store';
 
@@ -63,7 +64,7 @@ export class SkySession {
     };
     const appState = AppState.addEventListener('change', refresh);
     const stops = [
-      subscribeArPose(this.loop.wake),
+      subscribeArPose(() => this.followPose()),
       ...SCENE_STORES.map((store) => store.subscribe(refresh)),
     ];
     refresh();
@@ -72,6 +73,12 @@ export class SkySession {
       stops.forEach((stop) => stop());
       this.loop.setPaused(true);
     };
+  }
+
+  private followPose(): void {
+    const { view } = this.renderer;
+    const pose = arPose();
+    if (view && pose && turnShows(view.camera, pose)) this.loop.wake();
   }
 
   private drawFrame(stepMs: number): number {
