@@ -48,8 +48,8 @@ export class MeshSupply {
   private readonly cuts: MeshCut[] = [];
   private grownBefore = 0;
   private last: View | null = null;
-  /** What the whole of the widest level was last found good for. */
-  private wholeSky: { cut: MeshCut; years: number } | null = null;
+  /** What all of the widest level was built for. After a jump in time it is renewed as it is met. */
+  private wholeSkyCut: MeshCut | null = null;
 
   constructor(private readonly cache: MeshCache) {}
 
@@ -106,14 +106,12 @@ export class MeshSupply {
     const hasAround = (ofLevel: number): boolean => has(this.patchesAround(view, ofLevel), ofLevel);
 
     // The widest level comes from one small file, and can stand in for the others.
-    const lacking = this.wholeSky ? [] : inView.filter((patch) => !cache.get(patch, level));
+    const lacking = this.wholeSkyCut ? [] : inView.filter((patch) => !cache.get(patch, level));
     if (!has(lacking.map(regionOf), WIDEST_LEVEL) || !has(inView, level)) return false;
     if (heading === 'in' || !hasAround(level)) return true;
     if (heading !== 'sideways' && level > WIDEST_LEVEL && !hasAround(level - 1)) return true;
     const cut = this.cutOf(view, WIDEST_LEVEL);
-    if (this.wholeSky?.cut !== cut || Math.abs(this.wholeSky.years - years) > 1) {
-      if (has(this.widest, WIDEST_LEVEL)) this.wholeSky = { cut, years };
-    }
+    if (this.wholeSkyCut !== cut && has(this.widest, WIDEST_LEVEL)) this.wholeSkyCut = cut;
     return true;
   }
 }
