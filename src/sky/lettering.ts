@@ -17,12 +17,28 @@ const PLATE_OPACITY = 0.62;
 export interface TextBox {
   blob: SkTextBlob;
   font: SkFont;
+  sizePt: number;
   glyphs: number[];
   /** Of each glyph. */
   advances: number[];
   width: number;
   height: number;
 }
+
+/** Text that is moved from frame to frame, because making a hundred anew would slow an interpreter. */
+export interface Word extends ScreenRect {
+  text: string;
+  box: TextBox | null;
+}
+
+export const wordOf = (text: string): Word => ({
+  x: 0,
+  y: 0,
+  width: 0,
+  height: 0,
+  text,
+  box: null,
+});
 
 function boxOf(skia: SkiaApi, text: string, font: SkFont, sizePt: number): TextBox {
   // Not `getTextWidth`: on phones it sums in integers, and so loses up to a point a glyph.
@@ -32,6 +48,7 @@ function boxOf(skia: SkiaApi, text: string, font: SkFont, sizePt: number): TextB
   return {
     blob: skia.TextBlob.MakeFromText(text, font),
     font,
+    sizePt,
     glyphs,
     advances,
     width,
@@ -52,6 +69,8 @@ export class Lettering {
   private typeface: SkTypeface | null = null;
   private readonly sizes = new Map<number, { font: SkFont; boxes: Map<string, TextBox> }>();
   private readonly inks = new Map<Rgb, { paint: SkPaint; opacity: number }>();
+  /** Skia copies these, so they are used again. */
+  private readonly run = { glyphs: [] as number[], origins: [] as ScreenPoint[] };
 
   constructor(
     private readonly skia: SkiaApi,
@@ -112,31 +131,26 @@ export class Lettering {
     canvas.drawTextBlob(box.blob, onPixel(at.x, scene), baseline, paint);
   }
 
-  /** Many short words in one draw, each centred on its point. */
-  writeMany(
-    canvas: SkCanvas,
-    { scene }: View,
-    words: { text: string; middle: ScreenPoint }[],
-    sizePt: number,
-    color: Rgb,
-  ): void {
-    const glyphs: number[] = [];
-    const origins: ScreenPoint[] = [];
-    let box: TextBox | null = null;
-    for (const { text, middle } of words) {
-      box = this.measure(text, sizePt);
-      if (!box) return;
-      const y = middle.y + box.height * (BASELINE - 0.5);
-      for (
-        let i = 0, x = onPixel(middle.x - box.width / 2, scene);
-        i < box.glyphs.length;
-        x += box.advances[i++]!
-      ) {
-        glyphs.push(box.glyphs[i]!);
-        origins.push({ x, y });
+  /** Many short words in one draw, each centred in its rectangle. */
+  writeMany(canvas: SkCanvas, { scene }: View, words: Word[], sizePt: number, color: Rgb): void {
+    if (!this.typeface || words.length === 0) return;
+    const { glyphs, origins } = this.run;
+    let count = 0;
+    for (let index = 0; index < words.length; index++) {
+      const word = words[index]!;
+      if (word.box?.sizePt !== sizePt) word.box = this.measure(word.text, sizePt)!;
+      const { glyphs: letters, advances, width, height } = word.box;
+      let x = onPixel(word.x + (word.width - width) / 2, scene);
+      const y = word.y + word.height / 2 + height * (BASELINE - 0.5);
+      for (let i = 0; i < letters.length; x += advances[i++]!) {
+        const origin = (origins[count] ??= { x, y });
+        origin.x = x;
+        origin.y = y;
+        glyphs[count++] = letters[i]!;
       }
     }
-    if (box) canvas.drawGlyphs(glyphs, origins, 0, 0, box.font, this.paintFor(color, 1));
+    glyphs.length = origins.length = count;
+    canvas.drawGlyphs(glyphs, origins, 0, 0, words[0]!.box!.font, this.paintFor(color, 1));
   }
 
   /** A paint for each colour, so that most labels need no call to set one up. */

@@ -6,6 +6,23 @@ import type { ScreenPoint, ScreenRect } from './scene';
 export const gapBetween = (a: ScreenRect, b: ScreenRect): number =>
   Math.max(a.x - b.x - b.width, b.x - a.x - a.width, a.y - b.y - b.height, b.y - a.y - a.height);
 
+/** The least gap to the others, or `atMostPt` if that is less. */
+export function leastGap(
+  rect: ScreenRect,
+  others: readonly ScreenRect[],
+  atMostPt: number,
+): number {
+  const top = rect.y - atMostPt;
+  const bottom = rect.y + rect.height + atMostPt;
+  let gapPt = atMostPt;
+  for (let i = 0; i < others.length; i++) {
+    const other = others[i]!;
+    if (other.y > bottom || other.y + other.height < top) continue;
+    gapPt = Math.min(gapPt, gapBetween(rect, other));
+  }
+  return gapPt;
+}
+
 export const overlaps = (a: ScreenRect, b: ScreenRect, gapPt = 0): boolean =>
   gapBetween(a, b) < gapPt;
 

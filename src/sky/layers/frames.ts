@@ -2,14 +2,13 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { addScaled, dot, normalize } from '@/astro/vector';
 
-import { isOnScreen } from '../camera';
 import { screenPointThrough } from '../corners';
-import type { Lettering } from '../lettering';
+import type { Lettering, Word } from '../lettering';
 import { scaledSizePt } from '../lettering';
 import { FRAMING_SKSL, FramingMeshes } from '../meshes/framing-meshes';
 import type { PlacedPatch } from '../placement';
 import { drawOnFaces, screenPointOf } from '../placement';
-import { overlaps, squareAround } from '../rects';
+import { leastGap, squareAround } from '../rects';
 import type { Framing, ScreenPoint, ScreenRect } from '../scene';
 import { BLEND_SOURCE, colorOf, ShaderPaint, strokePaint } from '../skia-tools';
 import type { SkiaApi, View } from '../view';
@@ -19,6 +18,7 @@ import type { DrawnSky } from './star-field';
 const NUMBER_SIZE_PT = { full: 12, least: 7 };
 const NUMBER_SHARE_OF_PITCH = 0.6;
 const PLATE_RADIUS_PER_SIZE = 0.75;
+const KEPT_FREE_PER_SIZE = 0.8;
 const CROSS_ARM_PT = 6;
 
 /** 0 when there is no room for numbers. */
@@ -54,21 +54,25 @@ export class Frames {
     const sizePt = numberSizePt(view, meshes.pitchRad);
     const zoom = camera.focalPt / cut.focalPt;
     const paint = this.shader.with([...scene.palette.marker, zoom, PLATE_RADIUS_PER_SIZE * sizePt]);
-    const words: { text: string; middle: ScreenPoint }[] = [];
+    const words: Word[] = [];
+    const sidePt = KEPT_FREE_PER_SIZE * sizePt;
     const covered = placed.filter(({ patch }) => meshes.pieceIn(patch).vertices);
     drawOnFaces(canvas, covered, (index) => {
       const { patch, screenFromFace } = covered[index]!;
       const { vertices, numbers } = meshes.pieceIn(patch);
       canvas.drawVertices(vertices!, BLEND_SOURCE, paint);
-      for (const { text, a, b } of sizePt > 0 ? numbers : []) {
+      for (let i = 0; sizePt > 0 && i < numbers.length; i++) {
+        const { word, a, b } = numbers[i]!;
         const middle = screenPointThrough(screenFromFace, a, b);
-        if (isOnScreen(camera, middle, sizePt)) words.push({ text, middle });
+        word.x = middle.x - sidePt / 2;
+        word.y = middle.y - sidePt / 2;
+        word.width = word.height = sidePt;
+        words.push(word);
       }
     });
     this.lettering.writeMany(canvas, view, words, sizePt, scene.palette.marker);
-    const numberRects = words.map(({ middle }) => squareAround(middle, 0.4 * sizePt));
-    this.drawCenterAndTop(canvas, view, placed, framing, numberRects);
-    return numberRects;
+    this.drawCenterAndTop(canvas, view, placed, framing, words);
+    return words;
   }
 
   private drawCenterAndTop(
@@ -83,7 +87,7 @@ export class Frames {
     const { paint } = this;
     paint.setColor(colorOf(view.scene.palette.marker, 0.9));
     const cross = squareAround(center, CROSS_ARM_PT);
-    if (!numberRects.some((rect) => overlaps(rect, cross))) {
+    if (leastGap(cross, numberRects, 0) >= 0) {
       canvas.drawLine(cross.x, center.y, cross.x + cross.width, center.y, paint);
       canvas.drawLine(center.x, cross.y, center.x, cross.y + cross.height, paint);
     }

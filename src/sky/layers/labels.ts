@@ -6,7 +6,7 @@ import type { Lettering } from '../lettering';
 import { scaledSizePt } from '../lettering';
 import type { Mark } from '../marks';
 import { fadeToward } from '../ramp';
-import { gapBetween } from '../rects';
+import { leastGap } from '../rects';
 import type { ScreenRect } from '../scene';
 import type { View } from '../view';
 
@@ -18,19 +18,6 @@ const EDGE_MARGIN_PT = 4;
 export interface ShownLabel {
   mark: Mark;
   rect: ScreenRect;
-}
-
-/** The least gap to the others, or `GAP_TO_APPEAR_PT` if that is less. Negative in an overlap. */
-function roomAround(rect: ScreenRect, others: readonly ScreenRect[]): number {
-  const top = rect.y - GAP_TO_APPEAR_PT;
-  const bottom = rect.y + rect.height + GAP_TO_APPEAR_PT;
-  let roomPt = GAP_TO_APPEAR_PT;
-  for (let i = 0; i < others.length; i++) {
-    const other = others[i]!;
-    if (other.y > bottom || other.y + other.height < top) continue;
-    roomPt = Math.min(roomPt, gapBetween(rect, other));
-  }
-  return roomPt;
 }
 
 /** Names. A label keeps its place under its object; the loser of a clash fades. */
@@ -60,8 +47,8 @@ export class Labels {
         mark.radiusPt === null
           ? { x: centeredX, y: mark.point.y - height / 2, width, height }
           : { x, y: mark.point.y + mark.radiusPt + 2, width, height };
-      const roomPt = roomAround(rect, winners);
-      if (roomPt < 0 || (losers.length > 0 && roomAround(rect, losers) < 0)) continue;
+      const roomPt = leastGap(rect, winners, GAP_TO_APPEAR_PT);
+      if (roomPt < 0 || leastGap(rect, losers, 0) < 0) continue;
 
       const before = this.opacities.get(mark.key) ?? 0;
       const wins = rect.x === x && roomPt >= (before > 0 ? GAP_TO_STAY_PT : GAP_TO_APPEAR_PT);

@@ -3,6 +3,8 @@ import type { SkVertices } from '@shopify/react-native-skia';
 import { RAD_PER_DEG, separationDeg } from '@/astro/vector';
 import { faceOf, facePointOf, isWithin } from '@/catalog/cube-grid';
 
+import type { Word } from '../lettering';
+import { wordOf } from '../lettering';
 import type { Patch } from '../patches';
 import type { Framing } from '../scene';
 import type { SkiaApi } from '../view';
@@ -33,7 +35,7 @@ half4 main(float2 at) {
 }`;
 
 interface PanelNumber {
-  text: string;
+  word: Word;
   face: number;
   a: number;
   b: number;
@@ -65,7 +67,7 @@ export class FramingMeshes {
     this.numbers = centersEqj.map((eqj, index) => {
       const face = faceOf(eqj);
       const { x, y } = facePointOf(face, eqj);
-      return { text: `${index + 1}`, face, a: x, b: y };
+      return { word: wordOf(`${index + 1}`), face, a: x, b: y };
     });
   }
 
