@@ -77,7 +77,7 @@ test('a GPS fix and a typed place can be chosen and deleted', async ({ page, con
   await expect(rows(page)).toHaveText([/GPS position.*In use · 33.90°\sS, 18.40°\sE/]);
 
   await enter(page, '91', '', 'Home');
-  await expect(page.getByText('Must be between -90° and 90°.')).toBeVisible();
+  await expect(page.getByText('Must be between −90° and 90°.')).toBeVisible();
   await expect(page.getByText(/Enter a number/)).toBeVisible();
   await enter(page, "48°30'", '11,5 W', 'Home');
   await expect(rows(page).last()).toContainText(/In use · 48.50°\sN, 11.50°\sW/);

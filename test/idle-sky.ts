@@ -18,7 +18,8 @@ const UNSEEN_MAG = 0.2;
 const IDLE_CALLS = `Paint Font Matrix Make MakeColor MakeFreeTypeFaceFromData makeShaderWithChildren
   scale dispose setShader setColor setAlphaf setAntiAlias setBlendMode setStyle setStrokeWidth save
   restore concat clipRect drawColor drawPaint drawVertices drawRect drawRRect drawLine drawTextBlob
-  MakeFromText setLinearMetrics drawGlyphs PictureRecorder beginRecording finishRecordingAsPicture`;
+  MakeFromText setLinearMetrics setSubpixel drawGlyphs PictureRecorder beginRecording
+  finishRecordingAsPicture`;
 
 const SIZES_PX = new Map<string, [number, number]>([
   ['pictures/milky_way.webp', [3072, 1536]],

@@ -37,7 +37,7 @@ export const CONSTELLATIONS: readonly Constellation[] = (table as ConstellationR
     id: abbr,
     kind: 'constellation',
     name,
-    otherName: abbr,
+    otherName: null,
     typeLabel: 'constellation',
     locus: placeFromRow(labelPlaces[0]),
     vmag: null,

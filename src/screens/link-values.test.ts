@@ -27,7 +27,7 @@ test('reads every value of a link', () => {
 });
 
 test.each([
-  ['lat=91&lon=11', /lat=91.*between -90° and 90°/],
+  ['lat=91&lon=11', /lat=91.*between −90° and 90°/],
   ['lat=&lon=11', /lat=.*Enter a number/],
   ['lon=11', /needs “lat”/],
   ['time=2027-02-30T00:00:00Z', /time=/],

@@ -9,7 +9,7 @@ export const LENS_TRIM_RANGE = { min: 0.8, max: 1.25 } as const;
 export const MAX_NAME_LENGTH = 40;
 
 export function numberBetween(min: number, max: number, unit = ''): z.ZodNumber {
-  const message = `Must be between ${min}${unit} and ${max}${unit}.`;
+  const message = `Must be between ${min}${unit} and ${max}${unit}.`.replace('-', '−');
   return z.number(message).min(min, message).max(max, message);
 }
 

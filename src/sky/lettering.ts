@@ -97,6 +97,7 @@ export class Lettering {
     if (!size) {
       const font = this.skia.Font(this.typeface, sizePt);
       font.setLinearMetrics(true); // Or each letter's width is rounded to a whole point.
+      font.setSubpixel(1 as unknown as boolean); // Evens the gaps. Phones throw on `true` here.
       this.sizes.set(sizePt, (size = { font, boxes: new Map() }));
     }
     let box = size.boxes.get(text);

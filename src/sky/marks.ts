@@ -16,7 +16,7 @@ import { screenPointOfLocus } from './placement';
 import { ramp } from './ramp';
 import type { ScreenPoint, SkyPalette } from './scene';
 import { starRadiusPt } from './star-look';
-import { MESSIER_FADE_MAG, SYMBOL_RADIUS_PT } from './symbol-look';
+import { MESSIER_FADE_MAG, SYMBOL_RADIUS_PT, TICK_PT } from './symbol-look';
 import type { View } from './view';
 import { isBelowHorizon } from './view';
 
@@ -160,12 +160,16 @@ function landmarkMarks(view: View, { placed, meshes }: DrawnSky, groundHides: bo
   return marks;
 }
 
+const belowTicksPt = (radiusPt: number): number =>
+  Math.max(radiusPt, (radiusPt + TICK_PT.to) * Math.SQRT1_2);
+
 /** Takes an object's mark out of the list, or makes one, with its name whatever its brightness. */
 function takeChosenMark(view: View, sky: DrawnSky, marks: Mark[], object: SkyObject): Mark | null {
   const index = marks.findIndex(({ objectId }) => objectId === object.id);
   if (index >= 0) {
     const mark = marks.splice(index, 1)[0]!;
-    return { ...mark, text: mark.text ?? object.name, opacity: 0.95 };
+    const radiusPt = mark.radiusPt && belowTicksPt(mark.radiusPt);
+    return { ...mark, text: mark.text ?? object.name, radiusPt, opacity: 0.95 };
   }
   const point =
     object.kind !== 'constellation' && screenPointOfLocus(view, sky.placed, object.locus);
@@ -178,7 +182,7 @@ function takeChosenMark(view: View, sky: DrawnSky, marks: Mark[], object: SkyObj
     ink: 'marker',
     sizePt: 12,
     point,
-    radiusPt: 4,
+    radiusPt: belowTicksPt(4),
     rank: 0,
     opacity: 0.95,
   };

@@ -29,9 +29,9 @@ test('every wrong field names its cause', () => {
   const draft = { lat: '91', lon: '11 N', elevation: '40000', name: ' location 1' };
   expect(readLocationDraft(draft, [FIRST])).toEqual({
     errors: {
-      lat: 'Must be between -90° and 90°.',
+      lat: 'Must be between −90° and 90°.',
       lon: 'Use E or W here, not N.',
-      elevation: 'Must be between -500 m and 9000 m.',
+      elevation: 'Must be between −500 m and 9000 m.',
       name: 'A saved location already has this name.',
     },
   });
@@ -42,6 +42,6 @@ test('feet are stored as metres, and refused in feet', () => {
     place: { elev_m: 3048 },
   });
   expect(readLocationDraft({ ...DRAFT, elevation: '40000' }, [], 'ft')).toEqual({
-    errors: { elevation: 'Must be between -1640 ft and 29527 ft.' },
+    errors: { elevation: 'Must be between −1640 ft and 29527 ft.' },
   });
 });

@@ -13,6 +13,7 @@ import { screenPointOfLocus } from '../placement';
 import { squareAround } from '../rects';
 import type { ScreenRect } from '../scene';
 import { colorOf, strokePaint } from '../skia-tools';
+import { TICK_PT } from '../symbol-look';
 import type { SkiaApi, View } from '../view';
 import type { DrawnBody } from './bodies';
 
@@ -99,16 +100,17 @@ export class Pointers {
     if (kind === 'constellation') return; // Its figure lights up instead.
     const point = screenPointOfLocus(view, placed, locus);
     if (!point || !isOnScreen(view.camera, point)) return;
-    const innerPt = 9 + (bodies.find((body) => body.id === id)?.radiusPt ?? 3);
+    const radiusPt = bodies.find((body) => body.id === id)?.radiusPt ?? 3;
+    const innerPt = radiusPt + TICK_PT.from;
+    const outerPt = radiusPt + TICK_PT.to;
     for (const [x, y] of DIRECTIONS) {
-      // Diagonal ticks leave the label below in the clear.
       const dx = (x - y) * Math.SQRT1_2;
       const dy = (x + y) * Math.SQRT1_2;
       canvas.drawLine(
         point.x + dx * innerPt,
         point.y + dy * innerPt,
-        point.x + dx * (innerPt + 7),
-        point.y + dy * (innerPt + 7),
+        point.x + dx * outerPt,
+        point.y + dy * outerPt,
         this.thin,
       );
     }
