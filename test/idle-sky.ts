@@ -19,7 +19,7 @@ const IDLE_CALLS = `Paint Font Matrix Make MakeColor MakeFreeTypeFaceFromData ma
   scale dispose setShader setColor setAlphaf setAntiAlias setBlendMode setStyle setStrokeWidth save
   restore concat clipRect drawColor drawPaint drawVertices drawRect drawRRect drawLine drawTextBlob
   MakeFromText setLinearMetrics setSubpixel drawGlyphs PictureRecorder beginRecording
-  finishRecordingAsPicture`;
+  finishRecordingAsPicture setStrokeMiter setHinting`;
 
 const SIZES_PX = new Map<string, [number, number]>([
   ['pictures/milky_way.webp', [3072, 1536]],

@@ -32,7 +32,7 @@ export function Stepper({
   };
   return (
     <View className="flex-row flex-wrap items-center justify-between rounded-control border border-edge bg-panel py-1 pl-4 pr-1">
-      <Label className="shrink py-1">{label}</Label>
+      <Label className="shrink py-2">{label}</Label>
       <View className="ml-auto flex-row items-center">
         <IconButton
           icon="minus"

@@ -3,7 +3,7 @@ import type { SkCanvas, SkFont, SkPaint, SkTextBlob, SkTypeface } from '@shopify
 import type { AssetReader } from '@/catalog/asset-reader';
 
 import type { Rgb, Scene, ScreenPoint, ScreenRect } from './scene';
-import { colorOf } from './skia-tools';
+import { colorOf, HINTING_NONE, strokePaint } from './skia-tools';
 import type { FileEvents } from './textures';
 import type { SkiaApi, View } from './view';
 
@@ -13,6 +13,9 @@ const MAX_BOXES = 2000;
 const LINE_HEIGHT = 1.2;
 const BASELINE = 0.8;
 const PLATE_OPACITY = 0.62;
+/** In narrower fields a label can lie on a bright galaxy or nebula, so it gets a dark rim. */
+const RIM_BELOW_FOV_DEG = 30;
+const RIM_PT = 2.5;
 
 export interface TextBox {
   blob: SkTextBlob;
@@ -39,6 +42,15 @@ export const wordOf = (text: string): Word => ({
   text,
   box: null,
 });
+
+/** Left alone, Skia rounds each letter's shape, width and place to whole pixels. */
+function evenlySpacedFont(skia: SkiaApi, typeface: SkTypeface, sizePt: number): SkFont {
+  const font = skia.Font(typeface, sizePt);
+  font.setHinting(HINTING_NONE);
+  font.setLinearMetrics(true);
+  font.setSubpixel(1 as unknown as boolean); // Phones read a number here, and throw on `true`.
+  return font;
+}
 
 function boxOf(skia: SkiaApi, text: string, font: SkFont, sizePt: number): TextBox {
   // Not `getTextWidth`: on phones it sums in integers, and so loses up to a point a glyph.
@@ -69,6 +81,7 @@ export class Lettering {
   private typeface: SkTypeface | null = null;
   private readonly sizes = new Map<number, { font: SkFont; boxes: Map<string, TextBox> }>();
   private readonly inks = new Map<Rgb, { paint: SkPaint; opacity: number }>();
+  private readonly rim: SkPaint;
   /** Skia copies these, so they are used again. */
   private readonly run = { glyphs: [] as number[], origins: [] as ScreenPoint[] };
 
@@ -77,6 +90,8 @@ export class Lettering {
     reader: AssetReader,
     events: FileEvents,
   ) {
+    this.rim = strokePaint(skia, RIM_PT);
+    this.rim.setStrokeMiter(1);
     void reader
       .read(FONT_PATH)
       .then((file) => {
@@ -95,9 +110,7 @@ export class Lettering {
     if (!this.typeface) return null;
     let size = this.sizes.get(sizePt);
     if (!size) {
-      const font = this.skia.Font(this.typeface, sizePt);
-      font.setLinearMetrics(true); // Or each letter's width is rounded to a whole point.
-      font.setSubpixel(1 as unknown as boolean); // Evens the gaps. Phones throw on `true` here.
+      const font = evenlySpacedFont(this.skia, this.typeface, sizePt);
       this.sizes.set(sizePt, (size = { font, boxes: new Map() }));
     }
     let box = size.boxes.get(text);
@@ -113,12 +126,14 @@ export class Lettering {
 
   write(
     canvas: SkCanvas,
-    { scene, lighting }: View,
+    { scene, lighting, camera }: View,
     box: TextBox,
     at: ScreenRect,
     color: Rgb,
     opacity: number,
   ): void {
+    const x = onPixel(at.x, scene);
+    const baseline = onPixel(at.y + box.height * BASELINE, scene);
     const plate = scene.lensFocalPt === null ? Math.max(lighting.day, 0.6 * lighting.afterglow) : 1;
     if (plate > 0.05) {
       // A dark plate keeps text readable on a bright sky or camera picture.
@@ -126,10 +141,11 @@ export class Lettering {
         { rect: { x: at.x - 3, y: at.y, width: at.width + 6, height: at.height }, rx: 4, ry: 4 },
         this.paintFor(scene.palette.outline, PLATE_OPACITY * plate * opacity),
       );
+    } else if (camera.fovDeg < RIM_BELOW_FOV_DEG) {
+      this.rim.setColor(colorOf(scene.palette.outline, PLATE_OPACITY * opacity));
+      canvas.drawTextBlob(box.blob, x, baseline, this.rim);
     }
-    const paint = this.paintFor(color, opacity);
-    const baseline = onPixel(at.y + box.height * BASELINE, scene);
-    canvas.drawTextBlob(box.blob, onPixel(at.x, scene), baseline, paint);
+    canvas.drawTextBlob(box.blob, x, baseline, this.paintFor(color, opacity));
   }
 
   /** Many short words in one draw, each centred in its rectangle. */

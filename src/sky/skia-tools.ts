@@ -2,6 +2,7 @@ import type {
   BlendMode,
   ClipOp,
   FilterMode,
+  FontHinting,
   MipmapMode,
   PaintStyle,
   SkPaint,
@@ -19,6 +20,7 @@ export const BLEND_SOURCE = 1 as BlendMode.Src;
 export const BLEND_ADD = 12 as BlendMode.Plus;
 export const CLIP_INTERSECT = 1 as ClipOp.Intersect;
 export const FILTER_LINEAR = 1 as FilterMode.Linear;
+export const HINTING_NONE = 0 as FontHinting.None;
 export const MIPMAP_NONE = 0 as MipmapMode.None;
 export const MIPMAP_LINEAR = 2 as MipmapMode.Linear;
 const STROKE = 1 as PaintStyle.Stroke;

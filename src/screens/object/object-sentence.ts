@@ -10,7 +10,7 @@ function whereToLook({ locus }: SkyObject, frame: SkyFrame): string {
   if (!horizontal) return '';
   if (!isUp(locus, frame)) return ', now out of sight';
   if (horizontal.altDeg >= 80) return ', now almost overhead';
-  const height = horizontal.altDeg < 25 ? 'low' : horizontal.altDeg < 55 ? 'halfway up' : 'high';
+  const height = horizontal.altDeg < 30 ? 'low' : horizontal.altDeg < 55 ? 'halfway up' : 'high';
   return `, now ${height} in the ${DIRECTIONS[Math.round(horizontal.azDeg / 45) % 8]}`;
 }
 

@@ -21,7 +21,7 @@ export function RotationRow({ draft, onChange }: DraftProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center rounded-control border border-edge bg-panel p-1">
       {/* A fixed least width keeps the buttons still under a finger as the digits change. */}
-      <Label aria-live="polite" className="min-w-[118px] pl-3">
+      <Label aria-live="polite" className="min-w-[118px] py-2 pl-3">
         Rotation {draft.rotation_deg}°
       </Label>
       <View className="grow flex-row gap-1">
