@@ -9,7 +9,7 @@ import { FRAMING_SKSL, FramingMeshes } from '../meshes/framing-meshes';
 import type { PlacedPatch } from '../placement';
 import { drawOnFaces, screenPointOf } from '../placement';
 import { leastGap, squareAround } from '../rects';
-import type { Framing, ScreenPoint, ScreenRect } from '../scene';
+import type { Framing, ScreenRect } from '../scene';
 import { BLEND_SOURCE, colorOf, ShaderPaint, strokePaint } from '../skia-tools';
 import type { SkiaApi, View } from '../view';
 import type { DrawnSky } from './star-field';
