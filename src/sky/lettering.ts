@@ -149,7 +149,7 @@ export class Lettering {
   }
 
   /** Many short words in one draw, each centred in its rectangle. */
-  writeMany(canvas: SkCanvas, { scene }: View, words: Word[], sizePt: number, color: Rgb): void {
+  writeMany(canvas: SkCanvas, words: Word[], sizePt: number, color: Rgb): void {
     if (!this.typeface || words.length === 0) return;
     const { glyphs, origins } = this.run;
     let count = 0;
@@ -157,7 +157,7 @@ export class Lettering {
       const word = words[index]!;
       if (word.box?.sizePt !== sizePt) word.box = this.measure(word.text, sizePt)!;
       const { glyphs: letters, advances, width, height } = word.box;
-      let x = onPixel(word.x + (word.width - width) / 2, scene);
+      let x = word.x + (word.width - width) / 2;
       const y = word.y + word.height / 2 + height * (BASELINE - 0.5);
       for (let i = 0; i < letters.length; x += advances[i++]!) {
         const origin = (origins[count] ??= { x, y });

@@ -70,7 +70,7 @@ export class Frames {
         words.push(word);
       }
     });
-    this.lettering.writeMany(canvas, view, words, sizePt, scene.palette.marker);
+    this.lettering.writeMany(canvas, words, sizePt, scene.palette.marker);
     this.drawCenterAndTop(canvas, view, placed, framing, words);
     return words;
   }
