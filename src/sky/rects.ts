@@ -3,7 +3,7 @@ import type { CellBounds } from '@/catalog/cube-grid';
 import type { ScreenPoint, ScreenRect } from './scene';
 
 /** Negative when they overlap. */
-export const gapBetween = (a: ScreenRect, b: ScreenRect): number =>
+const gapBetween = (a: ScreenRect, b: ScreenRect): number =>
   Math.max(a.x - b.x - b.width, b.x - a.x - a.width, a.y - b.y - b.height, b.y - a.y - a.height);
 
 /** The least gap to the others, or `atMostPt` if that is less. */
