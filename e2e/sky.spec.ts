@@ -146,3 +146,27 @@ test('each pinch zooms on from the last', async ({ page, context }) => {
     await expect.poll(async () => (await viewedField(page)).fovDeg).toBeLessThan(belowDeg);
   }
 });
+
+test.describe('on a phone’s dense screen', () => {
+  test.use({ deviceScaleFactor: 3 });
+
+  // Each point is the middle of a constellation's name, which has the dimmest ink.
+  for (const { when, view, x, y } of [
+    { when: 'by day', view: 'time=2027-01-03T09:00:00Z&az=190&alt=20&fov=85', x: 103, y: 554 },
+    { when: 'at sunset', view: 'time=2027-08-02T19:05:00Z&az=298&alt=25&fov=90', x: 289, y: 605 },
+  ]) {
+    test(`a label at the horizon keeps a contrast of 4.5 ${when}`, async ({ page }) => {
+      const { data, width } = await openSky(page, `lat=48&lon=11&${view}`);
+      const linear = (at) => ((data[at] / 255 + 0.055) / 1.055) ** 2.4;
+      const luminances = [];
+      for (let row = 3 * (y - 3); row < 3 * (y + 3); row++) {
+        for (let column = 3 * (x - 20); column < 3 * (x + 20); column++) {
+          const at = 4 * (row * width + column);
+          luminances.push(0.2126 * linear(at) + 0.7152 * linear(at + 1) + 0.0722 * linear(at + 2));
+        }
+      }
+      const contrast = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+      expect(contrast).toBeGreaterThan(4.5);
+    });
+  }
+});

@@ -12,10 +12,12 @@ const MAX_FONT_SCALE = 2.5;
 const MAX_BOXES = 2000;
 const LINE_HEIGHT = 1.2;
 const BASELINE = 0.8;
-const PLATE_OPACITY = 0.62;
+/** Dark enough for a contrast of 4.5 with the dimmest ink at the horizon. */
+const PLATE_OPACITY = { day: 0.82, afterglow: 0.75, camera: 0.62 };
 /** In narrower fields a label can lie on a bright galaxy or nebula, so it gets a dark rim. */
 const RIM_BELOW_FOV_DEG = 30;
 const RIM_PT = 2.5;
+const RIM_OPACITY = 0.62;
 
 export interface TextBox {
   blob: SkTextBlob;
@@ -134,15 +136,18 @@ export class Lettering {
   ): void {
     const x = onPixel(at.x, scene);
     const baseline = onPixel(at.y + box.height * BASELINE, scene);
-    const plate = scene.lensFocalPt === null ? Math.max(lighting.day, 0.6 * lighting.afterglow) : 1;
-    if (plate > 0.05) {
+    const plate =
+      scene.lensFocalPt === null
+        ? Math.max(PLATE_OPACITY.day * lighting.day, PLATE_OPACITY.afterglow * lighting.afterglow)
+        : PLATE_OPACITY.camera;
+    if (plate > 0.03) {
       // A dark plate keeps text readable on a bright sky or camera picture.
       canvas.drawRRect(
         { rect: { x: at.x - 3, y: at.y, width: at.width + 6, height: at.height }, rx: 4, ry: 4 },
-        this.paintFor(scene.palette.outline, PLATE_OPACITY * plate * opacity),
+        this.paintFor(scene.palette.outline, Math.min(plate, opacity)),
       );
     } else if (camera.fovDeg < RIM_BELOW_FOV_DEG) {
-      this.rim.setColor(colorOf(scene.palette.outline, PLATE_OPACITY * opacity));
+      this.rim.setColor(colorOf(scene.palette.outline, RIM_OPACITY * opacity));
       canvas.drawTextBlob(box.blob, x, baseline, this.rim);
     }
     canvas.drawTextBlob(box.blob, x, baseline, this.paintFor(color, opacity));
