@@ -61,3 +61,10 @@ test('a cut-off CanvasKit is named, in red at night', async ({ page, context, fa
   await press(page, 'Reload');
   await skyAtRest(page);
 });
+
+test('a missing icon font is reported, and the app runs', async ({ page }) => {
+  await page.route(/MaterialCommunityIcons/, DAMAGE.missing);
+  await openApp(page, '/settings');
+  await expect(page.getByTestId('toast')).toContainText('A font could not be read');
+  await expect(page.getByRole('switch', { name: 'Night mode' })).toBeVisible();
+});
