@@ -5,8 +5,8 @@ export const AR_MESSAGES = {
   'no-compass': 'No compass was found. Tilting works; drag sideways to set the direction.',
   'unreliable-compass':
     'The compass needs calibrating. Move away from metal and magnets, then wave the phone in a figure of eight.',
-  denied: 'Camera access is denied, so the sky is drawn on black.',
-  failed: 'The camera could not start, so the sky is drawn on black.',
+  denied: 'Camera access is denied, so AR has no live picture.',
+  failed: 'The camera could not start, so AR has no live picture.',
   night: 'The camera is off in night mode, to protect your night vision.',
 };
 
